@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { build, context } from 'esbuild';
+import { serverDirectory } from './paths.js';
+
+/**
+ * The workspace's packages are TypeScript source, so they are bundled. Node loads the rest.
+ * @type {import('esbuild').Plugin}
+ */
+const leaveNpmPackagesOut = {
+  name: 'leave-npm-packages-out',
+  setup(bundler) {
+    bundler.onResolve({ filter: /^[@\w]/ }, ({ path }) =>
+      path.startsWith('@teamgoals/') ? undefined : { path, external: true },
+    );
+  },
+};
+
+/** @satisfies {import('esbuild').BuildOptions} */
+const options = {
+  absWorkingDir: serverDirectory,
+  entryPoints: {
+    ...(existsSync(join(serverDirectory, 'src/main.ts')) && { main: './src/main.ts' }),
+    databaseWorker: './src/adapters/database/embedded/worker.ts',
+    databaseInitialiser: './src/adapters/database/embedded/initialiser.ts',
+  },
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  write: /** @type {const} */ (false),
+  plugins: [leaveNpmPackagesOut],
+};
+
+/** Bundling is quicker than finding out whether it is needed, so it always runs. */
+export async function buildServer() {
+  const { outputFiles } = await build(options);
+
+  await Promise.all(outputFiles.map(replaceIfChanged));
+}
+
+/**
+ * Builds now and after every change to the source.
+ * @param {() => void | Promise<void>} onBuilt Called after each build that succeeds.
+ * @returns {Promise<{ stop(): Promise<void> }>}
+ */
+export async function watchServer(onBuilt) {
+  /** @type {import('esbuild').Plugin} */
+  const writeAndTell = {
+    name: 'write-and-tell',
+    setup(bundler) {
+      bundler.onEnd(async ({ errors, outputFiles = [] }) => {
+        if (errors.length > 0) return;
+
+        await Promise.all(outputFiles.map(replaceIfChanged));
+        await onBuilt();
+      });
+    },
+  };
+
+  const watcher = await context({ ...options, plugins: [...options.plugins, writeAndTell] });
+  await watcher.watch();
+
+  return { stop: () => watcher.dispose() };
+}
+
+/**
+ * By renaming, so that a running server or test never loads half a file.
+ * @param {import('esbuild').OutputFile} file
+ */
+async function replaceIfChanged({ path, contents }) {
+  if (existsSync(path) && (await readFile(path)).equals(contents)) return;
+
+  const draft = `${path}.${randomUUID()}`;
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(draft, contents);
+  await rename(draft, path);
+}

@@ -1,0 +1,7 @@
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const rootDirectory = fileURLToPath(new URL('..', import.meta.url));
+export const appDirectory = join(rootDirectory, 'apps/app');
+export const serverDirectory = join(rootDirectory, 'apps/server');
+export const serverProgram = join(serverDirectory, 'dist/main.js');
