@@ -2,7 +2,11 @@ import { defineConfig } from 'vitest/config';
 
 // One copy of graphql: its CommonJS build, which Mercurius loads too.
 const resolve = { alias: [{ find: /^graphql$/, replacement: 'graphql/index.js' }] };
-const withServer = { globalSetup: 'apps/server/src/testing/globalSetup.ts', testTimeout: 60_000, hookTimeout: 120_000 };
+const withServer = {
+  globalSetup: 'apps/server/src/testing/globalSetup.ts',
+  testTimeout: 60_000,
+  hookTimeout: 120_000,
+};
 
 export default defineConfig({
   test: {

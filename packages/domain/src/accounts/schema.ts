@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { id, line } from '../core/fields';
+
+export const email = z
+  .string('Enter your email address')
+  .trim()
+  .toLowerCase()
+  .max(254, 'That email address is too long')
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: 'Enter an email address like name@example.com' }));
+
+export const displayName = line('Name', 50);
+
+const password = z.string('Enter your password').max(1024, 'That password is too long');
+
+export const newPassword = password.refine((value) => [...value].length >= 8, 'Use at least 8 characters');
+
+export const signUpInput = z.object({ email, password: newPassword, displayName });
+
+export const logInInput = z.object({ email, password: password.min(1, 'Enter your password').optional() });
+
+export const resetPasswordInput = z.object({ email, password: newPassword });
+
+export const confirmInput = z.object({
+  challengeId: id,
+  code: z
+    .string('Enter the 6-digit code')
+    .overwrite((value) => value.replace(/\s/g, ''))
+    .regex(/^\d{6}$/, 'Enter the 6-digit code'),
+});

@@ -1,0 +1,32 @@
+import type * as z from 'zod';
+import { checklistEntrySchema } from '../checklists/schema';
+import { checkInSchema, goalSchema, objectiveSchema } from '../goals/schema';
+import { itemSchema } from '../items/schema';
+import { reportSchema } from '../reports/schema';
+import { subscriptionSchema } from '../subscriptions/schema';
+import { memberSchema, teamSchema } from '../teams/schema';
+
+/** Every kind of team data. `plural` names its table and its list in the feed. */
+export const entities = {
+  team: { schema: teamSchema, plural: 'teams', noun: 'team' },
+  member: { schema: memberSchema, plural: 'members', noun: 'member' },
+  goal: { schema: goalSchema, plural: 'goals', noun: 'goal' },
+  objective: { schema: objectiveSchema, plural: 'objectives', noun: 'objective' },
+  checkIn: { schema: checkInSchema, plural: 'checkIns', noun: 'check-in' },
+  item: { schema: itemSchema, plural: 'items', noun: 'item' },
+  checklistEntry: { schema: checklistEntrySchema, plural: 'checklistEntries', noun: 'checklist row' },
+  subscription: { schema: subscriptionSchema, plural: 'subscriptions', noun: 'subscription' },
+  report: { schema: reportSchema, plural: 'reports', noun: 'report' },
+} as const;
+
+export type EntityName = keyof typeof entities;
+
+type RowsByEntity = { [Entity in EntityName]: z.output<(typeof entities)[Entity]['schema']> };
+
+export type Row<Entity extends EntityName = EntityName> = RowsByEntity[Entity];
+
+export type Plural<Entity extends EntityName = EntityName> = (typeof entities)[Entity]['plural'];
+
+export const entityNames = Object.keys(entities) as EntityName[];
+
+export const fieldNamesOf = (entity: EntityName): string[] => Object.keys(entities[entity].schema.shape);

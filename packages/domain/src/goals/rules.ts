@@ -1,0 +1,12 @@
+import { compareText } from '../items/order';
+import { isManager } from '../teams/rules';
+import type { Member } from '../teams/schema';
+import type { Goal, Objective } from './schema';
+
+export const canCheckIn = (actor: Member, objective: Objective): boolean =>
+  isManager(actor) || actor.id === objective.ownerId;
+
+export const isActive = (goal: Pick<Goal, 'state'>): boolean => goal.state === 'active';
+
+export const byCreation = (a: Goal, b: Goal): number =>
+  compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);

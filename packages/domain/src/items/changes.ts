@@ -1,0 +1,68 @@
+import type { AlertKind } from '../alerts/schema';
+import type { Draft } from '../core/draft';
+import { Refusal } from '../core/refusal';
+import type { Member } from '../teams/schema';
+import { sortKeyAt } from './order';
+import { canChangeItem } from './rules';
+import type { ActivityKind, Item } from './schema';
+
+// The steps that the commands on items share.
+
+export const cannotChangeItem = () => new Refusal('FORBIDDEN', "You can't change this item");
+
+export function changeableItem(draft: Draft, actor: Member, itemId: string): Item {
+  const item = draft.require('item', itemId);
+  if (!canChangeItem(actor, item)) throw cannotChangeItem();
+
+  return item;
+}
+
+const activityOfField = [
+  ['title', 'retitled'],
+  ['notes', 'noted'],
+  ['dueDate', 'redated'],
+  ['goalId', 'moved'],
+  ['assigneeId', 'delegated'],
+] as const;
+
+const activityOfState = { open: 'reopened', in_progress: 'started', done: 'completed' } as const;
+
+/** Changes an item and writes its history, which keeps any notes that the change replaces. */
+export function changeItem(draft: Draft, before: Item, fields: Partial<Item>): Item {
+  const after = draft.update('item', before.id, fields);
+
+  for (const [field, kind] of activityOfField) {
+    if (before[field] !== after[field]) recordActivity(draft, after, kind, before[field], after[field]);
+  }
+  if (before.state !== after.state) {
+    recordActivity(draft, after, activityOfState[after.state], before.state, after.state);
+  }
+
+  return after;
+}
+
+export function recordActivity(
+  draft: Draft,
+  item: Item,
+  kind: ActivityKind,
+  from: string | null,
+  to: string | null,
+): void {
+  draft.emit({ type: 'activity', itemId: item.id, kind, from, to });
+}
+
+/** Puts an item at the end of someone else's list. */
+export const handOver = (draft: Draft, item: Item, assigneeId: string, { needsReview = false } = {}): Item =>
+  changeItem(draft, item, { assigneeId, needsReview, todayFlag: false, sortKey: sortKeyAt(draft.now) });
+
+export const followersOf = (draft: Draft, item: Item): string[] => [
+  item.assigneeId,
+  item.creatorId,
+  ...draft.where('subscription', 'itemId', item.id).map((subscription) => subscription.userId),
+];
+
+export function alertAbout(draft: Draft, actor: Member, item: Item, kind: AlertKind, people: string[]): void {
+  const userIds = [...new Set(people)].filter((userId) => userId !== actor.id && draft.get('member', userId));
+
+  draft.emit({ type: 'alert', kind, userIds, refType: 'item', refId: item.id, subject: item.title });
+}

@@ -1,0 +1,119 @@
+import { defineCommand, newRowId } from '../core/command';
+import type { Draft } from '../core/draft';
+import { baseVersion, id } from '../core/fields';
+import { Refusal } from '../core/refusal';
+import { subscribe } from '../subscriptions/changes';
+import {
+  alertAbout,
+  cannotChangeItem,
+  changeableItem,
+  changeItem,
+  handOver,
+  recordActivity,
+} from './changes';
+import { sortKeyAt } from './order';
+import { canDeleteItem } from './rules';
+import { itemDetails, itemSchema } from './schema';
+
+const optionalDetails = itemDetails.partial().shape;
+
+export const addItem = defineCommand({
+  description: "Adds an item to the end of a member's list, by default the caller's.",
+  input: {
+    id: newRowId,
+    ...optionalDetails,
+    title: itemDetails.shape.title,
+    assigneeId: id.nullish(),
+    sortKey: itemSchema.shape.sortKey.nullish(),
+  },
+  returns: 'item',
+  run(draft, actor, input) {
+    const item = draft.insert('item', {
+      notes: null,
+      dueDate: null,
+      todayFlag: false,
+      ...input,
+      id: input.id ?? draft.commandId,
+      goalId: goalOrUnaligned(draft, input.goalId) ?? null,
+      assigneeId: draft.require('member', input.assigneeId ?? actor.id).id,
+      creatorId: actor.id,
+      state: 'open',
+      sortKey: input.sortKey ?? sortKeyAt(draft.now),
+      completionIds: [],
+      completedAt: null,
+      checklistTotal: 0,
+      checklistDone: 0,
+      needsReview: false,
+      createdAt: draft.now,
+      updatedAt: draft.now,
+    });
+
+    recordActivity(draft, item, 'created', null, item.assigneeId);
+    alertAbout(draft, actor, item, 'delegated', [item.assigneeId]);
+
+    return item.id;
+  },
+});
+
+export const updateItem = defineCommand({
+  description: 'Sets the fields that are given and leaves the rest.',
+  input: { itemId: id, baseVersion, ...optionalDetails },
+  returns: 'item',
+  run(draft, actor, { itemId, baseVersion: _, ...fields }) {
+    const item = changeableItem(draft, actor, itemId);
+
+    return changeItem(draft, item, { ...fields, goalId: goalOrUnaligned(draft, fields.goalId) }).id;
+  },
+});
+
+export const moveItem = defineCommand({
+  description: "Gives one of the caller's own items a new position, and with `goalId` a new group.",
+  input: { itemId: id, baseVersion, sortKey: itemSchema.shape.sortKey, goalId: optionalDetails.goalId },
+  returns: 'item',
+  run(draft, actor, { itemId, sortKey, goalId }) {
+    const item = draft.require('item', itemId);
+    if (item.assigneeId !== actor.id) throw cannotChangeItem();
+
+    return changeItem(draft, item, { sortKey, goalId: goalOrUnaligned(draft, goalId) }).id;
+  },
+});
+
+export const delegateItem = defineCommand({
+  description: 'Hands an item to another member. The previous assignee becomes a subscriber.',
+  input: { itemId: id, baseVersion, assigneeId: id },
+  returns: 'item',
+  run(draft, actor, { itemId, assigneeId }) {
+    const item = changeableItem(draft, actor, itemId);
+    if (item.assigneeId === assigneeId) return itemId;
+
+    handOver(draft, item, draft.require('member', assigneeId).id);
+    if (draft.get('member', item.assigneeId)) subscribe(draft, itemId, item.assigneeId);
+    alertAbout(draft, actor, item, 'delegated', [assigneeId]);
+
+    return itemId;
+  },
+});
+
+export const deleteItem = defineCommand({
+  description: 'Deletes an item with its checklist.',
+  input: { itemId: id },
+  run(draft, actor, { itemId }) {
+    if (draft.deletedVersion('item', itemId)) return itemId;
+    if (!canDeleteItem(actor, draft.require('item', itemId), draft)) {
+      throw new Refusal('FORBIDDEN', 'Only the person who created an item can delete it');
+    }
+
+    draft.removeWhere('checklistEntry', 'itemId', itemId);
+    draft.removeWhere('subscription', 'itemId', itemId);
+    draft.remove('item', itemId);
+
+    return itemId;
+  },
+});
+
+/** An edit that waited while its goal was deleted still lands, in Unaligned. */
+function goalOrUnaligned(draft: Draft, goalId: string | null | undefined): string | null | undefined {
+  if (!goalId) return goalId;
+
+  return draft.deletedVersion('goal', goalId) ? null : draft.require('goal', goalId).id;
+}

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { day, id, instant, line, optionalText, rowFields } from '../core/fields';
+import { isSortKey } from './order';
+
+/** The fields that `addItem` and `updateItem` take as they are. */
+export const itemDetails = z.object({
+  title: line('Title', 200),
+  notes: optionalText('Notes', 10_000),
+  goalId: id.nullable(),
+  dueDate: day.nullable(),
+  todayFlag: z.boolean(),
+});
+
+export const itemSchema = z.object({
+  ...rowFields,
+  ...itemDetails.shape,
+  assigneeId: id,
+  creatorId: id,
+  state: z.enum(['open', 'in_progress', 'done']).meta({ title: 'ItemState' }),
+  sortKey: z.string().refine(isSortKey, 'That is not a valid position'),
+  /** The commands that completed the item. It is done while any remain. */
+  completionIds: z.array(id),
+  completedAt: instant.nullable(),
+  checklistTotal: z.int(),
+  checklistDone: z.int(),
+  needsReview: z.boolean(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export type Item = z.output<typeof itemSchema>;
+
+export const activitySchema = z.object({
+  id,
+  itemId: id,
+  actorId: id.nullable(),
+  kind: z
+    .enum([
+      'created',
+      'started',
+      'completed',
+      'reopened',
+      'delegated',
+      'retitled',
+      'redated',
+      'moved',
+      'noted',
+    ])
+    .meta({ title: 'ActivityKind' }),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+  createdAt: instant,
+});
+
+export type Activity = z.output<typeof activitySchema>;
+
+export type ActivityKind = Activity['kind'];

@@ -1,0 +1,35 @@
+import type { Instant } from '../calendar/days';
+import type { Row } from '../core/entities';
+import { type Change, isAbout } from '../core/rows';
+
+export interface LoggedChanges {
+  at: Instant;
+  changes: Change[];
+}
+
+type Reported = 'goal' | 'objective' | 'item';
+
+export type TeamState = { [Entity in Reported]: Row<Entity>[] };
+
+/** The team before the given entries of its log, which are in order and reach up to `state`. */
+export function undo(state: TeamState, log: readonly LoggedChanges[]): TeamState {
+  const newestFirst = log.flatMap((entry) => entry.changes).reverse();
+
+  function rewind<Entity extends Reported>(entity: Entity, rows: Row<Entity>[]): Row<Entity>[] {
+    const rowsById = new Map(rows.map((row) => [row.id, row]));
+
+    for (const change of newestFirst) {
+      if (!isAbout(change, entity)) continue;
+      if (change.before) rowsById.set(change.id, change.before);
+      else rowsById.delete(change.id);
+    }
+
+    return [...rowsById.values()];
+  }
+
+  return {
+    goal: rewind('goal', state.goal),
+    objective: rewind('objective', state.objective),
+    item: rewind('item', state.item),
+  };
+}

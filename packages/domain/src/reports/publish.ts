@@ -1,0 +1,22 @@
+import type { Draft } from '../core/draft';
+import type { BuiltReport } from './build';
+import type { Report } from './schema';
+
+/** Everyone hears of a week's first report, and again of the scheduled one that replaces it. */
+export function publishReport(draft: Draft, head: BuiltReport['head']): Report {
+  const isFirst = !draft.get('report', head.id);
+  const report = isFirst ? draft.insert('report', head) : draft.update('report', head.id, head);
+
+  if (isFirst || !head.partial) {
+    draft.emit({
+      type: 'alert',
+      kind: 'report',
+      userIds: draft.where('member', 'teamId', draft.teamId).map((member) => member.id),
+      refType: 'report',
+      refId: report.id,
+      subject: report.weekStart,
+    });
+  }
+
+  return report;
+}

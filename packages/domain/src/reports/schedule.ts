@@ -1,0 +1,36 @@
+import { addDays, type Day, type Instant, startOfWeek } from '../calendar/days';
+import { dayOf, instantAt } from '../calendar/zones';
+import type { Team } from '../teams/schema';
+
+type Calendar = Pick<Team, 'timezone' | 'weekStartDay'>;
+
+/** The time that one report covers. Each starts where the last ended, so none leaves a gap. */
+export interface ReportWeek {
+  windowStart: Instant;
+  cutoff: Instant;
+}
+
+const CUTOFF_HOUR = 18;
+
+/** The first 18:00 on the eve of a week that is later than `instant`. */
+export function cutoffAfter(instant: Instant, { timezone, weekStartDay }: Calendar): Instant {
+  const lastDay = addDays(startOfWeek(dayOf(instant, timezone), weekStartDay), 6);
+  const cutoff = instantAt(lastDay, CUTOFF_HOUR, timezone);
+
+  return cutoff > instant ? cutoff : instantAt(addDays(lastDay, 7), CUTOFF_HOUR, timezone);
+}
+
+export function firstWeek(team: Calendar & Pick<Team, 'createdAt'>): ReportWeek {
+  const cutoff = cutoffAfter(team.createdAt, team);
+  const eve = addDays(dayOf(cutoff, team.timezone), -7);
+
+  return { windowStart: instantAt(eve, CUTOFF_HOUR, team.timezone), cutoff };
+}
+
+export const weekAfter = (week: ReportWeek, team: Calendar): ReportWeek => ({
+  windowStart: week.cutoff,
+  cutoff: cutoffAfter(week.cutoff, team),
+});
+
+export const weekStartOf = (week: ReportWeek, timezone: string): Day =>
+  addDays(dayOf(week.cutoff, timezone), -6);

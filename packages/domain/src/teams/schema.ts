@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { isTimeZone } from '../calendar/zones';
+import { id, instant, line, rowFields } from '../core/fields';
+
+export const teamSchema = z.object({
+  ...rowFields,
+  name: line('Team name', 60),
+  ownerId: id,
+  weekStartDay: z.int().min(0, 'Weekdays run from 0 to 6').max(6, 'Weekdays run from 0 to 6'),
+  timezone: z.string().trim().refine(isTimeZone, 'Give a time zone such as Europe/Berlin'),
+  createdAt: instant,
+});
+
+export type Team = z.output<typeof teamSchema>;
+
+export const role = z.enum(['owner', 'manager', 'member']).meta({ title: 'Role' });
+
+/** A member's id is the user's id. */
+export const memberSchema = z.object({ ...rowFields, role, joinedAt: instant });
+
+export type Member = z.output<typeof memberSchema>;
+
+export const createTeamInput = z.object({
+  name: teamSchema.shape.name,
+  timezone: teamSchema.shape.timezone.nullish(),
+  weekStartDay: teamSchema.shape.weekStartDay.nullish(),
+});
+
+export const joinTeamInput = z.object({
+  code: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z0-9]{6}$/, 'An invite code has 6 letters and digits'),
+});
