@@ -1,0 +1,31 @@
+// Prefixes of the packages that ship ES modules, JSX or Flow.
+const packagesToTransform = [
+  '@date-fns',
+  '@expo',
+  '@react-native',
+  'expo',
+  'fractional-indexing',
+  'graphql-request',
+  'lucide-react-native',
+  'marked',
+  'react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  testEnvironment: '<rootDir>/src/testing/environment.js',
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${packagesToTransform.join('|')})`,
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,47 @@
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { clampPercent, progressRoleProps, wholePercent } from './progress';
+import { makeStyles, radius, useTheme } from './theme';
+
+type ProgressBarProps = {
+  label: string;
+  /** 0 to 100, as is `timeGone`. */
+  value: number;
+  timeGone?: number;
+  color?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function ProgressBar({ label, value, timeGone, color, style }: ProgressBarProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const hasMarker = timeGone !== undefined;
+
+  return (
+    <View
+      {...progressRoleProps(label, value)}
+      aria-valuetext={
+        hasMarker ? `${wholePercent(value)}%, with ${wholePercent(timeGone)}% of the time gone` : undefined
+      }
+      style={[styles.track, style]}
+    >
+      <View
+        style={[styles.fill, { width: `${clampPercent(value)}%`, backgroundColor: color ?? colors.accent }]}
+      />
+      {hasMarker && <View style={[styles.marker, { left: `${clampPercent(timeGone)}%` }]} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  track: { height: 7, borderRadius: radius.round, backgroundColor: colors.line },
+  fill: { height: '100%', borderRadius: radius.round },
+  marker: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    width: 2,
+    marginLeft: -1,
+    borderRadius: 1,
+    backgroundColor: colors.text,
+  },
+}));

@@ -1,0 +1,1 @@
+export const countLabel = (count: number): string => (count > 99 ? '99+' : String(count));
