@@ -1,0 +1,2 @@
+/** Phones return the focus from a modal by themselves. */
+export function useFocusReturn(): void {}

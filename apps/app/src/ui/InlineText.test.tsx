@@ -1,0 +1,72 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { InlineText } from './InlineText';
+
+function showTitle(value) {
+  const onSave = jest.fn();
+  const validate = (text) => (text.trim() ? undefined : 'Enter a title.');
+  const element = (text) => <InlineText label="Title" value={text} onSave={onSave} validate={validate} />;
+  render(element(value));
+
+  return { onSave, receive: (text) => screen.rerender(element(text)) };
+}
+
+const field = () => screen.getByLabelText('Title');
+
+test('Enter and the blur after it save once, and the new text stays', () => {
+  const { onSave } = showTitle('Old');
+
+  fireEvent.changeText(field(), 'New');
+  fireEvent(field(), 'submitEditing');
+  fireEvent(field(), 'blur');
+
+  expect(onSave.mock.calls).toEqual([['New']]);
+  expect(field()).toHaveDisplayValue('New');
+});
+
+test('a focused field that was not typed in follows others’ edits and writes nothing back', () => {
+  const { onSave, receive } = showTitle('Old');
+
+  fireEvent(field(), 'focus');
+  receive('Theirs');
+  expect(field()).toHaveDisplayValue('Theirs');
+
+  fireEvent(field(), 'blur');
+  screen.unmount();
+
+  expect(onSave).not.toHaveBeenCalled();
+});
+
+test('typing that was taken back does not overwrite someone else’s edit', () => {
+  const { onSave, receive } = showTitle('Old');
+
+  fireEvent.changeText(field(), 'Older');
+  fireEvent.changeText(field(), 'Old');
+  receive('Theirs');
+  fireEvent(field(), 'blur');
+
+  expect(onSave).not.toHaveBeenCalled();
+  expect(field()).toHaveDisplayValue('Theirs');
+});
+
+test('typed text outlives an incoming edit and is saved when the screen goes', () => {
+  const { onSave, receive } = showTitle('Old');
+
+  fireEvent.changeText(field(), 'Mine');
+  receive('Theirs');
+  expect(field()).toHaveDisplayValue('Mine');
+
+  screen.unmount();
+
+  expect(onSave.mock.calls).toEqual([['Mine']]);
+});
+
+test('refused text is kept beside its error', () => {
+  const { onSave } = showTitle('Old');
+
+  fireEvent.changeText(field(), ' ');
+  fireEvent(field(), 'blur');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a title.');
+  expect(field().props.value).toBe(' ');
+  expect(onSave).not.toHaveBeenCalled();
+});
