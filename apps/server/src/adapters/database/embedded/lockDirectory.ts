@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { closeSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 
@@ -13,13 +13,14 @@ export class DatabaseInUseError extends Error {
 }
 
 /** The operating system holds the lock, so it ends with the process, however that ends. */
-export async function lockDirectory(directory: string): Promise<{ release(): Promise<void> }> {
-  const file = await open(join(directory, 'lock'), 'a', 0o600);
+export function lockDirectory(directory: string): { release(): void } {
+  // Not a FileHandle, which garbage collection would close.
+  const descriptor = openSync(join(directory, 'lock'), 'a', 0o600);
 
-  if (!tryLock(file.fd)) {
-    await file.close();
+  if (!tryLock(descriptor)) {
+    closeSync(descriptor);
     throw new DatabaseInUseError(directory);
   }
 
-  return { release: () => file.close() };
+  return { release: () => closeSync(descriptor) };
 }

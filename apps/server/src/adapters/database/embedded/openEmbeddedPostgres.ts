@@ -38,19 +38,20 @@ export async function openEmbeddedPostgres(
   const clusterDirectory = join(databaseDirectory, 'postgres');
 
   await mkdir(databaseDirectory, { recursive: true, mode: 0o700 });
-  const lock = await lockDirectory(databaseDirectory);
+  const lock = lockDirectory(databaseDirectory);
 
   try {
     await initialiseIfMissing(clusterDirectory);
     await checkEngineVersion(clusterDirectory);
     const worker = await startWorker({ clusterDirectory, maintenanceIntervalMs }, onError);
+    let closed: Promise<void> | undefined;
 
     return {
       poolConfig: { ...singleConnection, stream: worker.createSocket },
-      close: () => worker.stop().finally(lock.release),
+      close: () => (closed ??= worker.stop().finally(lock.release)),
     };
   } catch (error) {
-    await lock.release();
+    lock.release();
     throw error;
   }
 }

@@ -41,6 +41,7 @@ export async function openEngine(
     throw explain(`in ${clusterDirectory} could not be opened`, error);
   });
 
+  log.length = 0;
   interceptCrashes(engine, (error) => onCrash(explain('stopped', error)));
   return engine;
 }

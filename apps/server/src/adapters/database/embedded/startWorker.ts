@@ -17,7 +17,7 @@ export async function startWorker(
   const worker = new Worker(builtFile('databaseWorker'), {
     workerData: settings,
     execArgv: [],
-    // With the default stack, deeply nested input crashes the engine before Postgres can refuse it.
+    // Postgres cannot measure this stack, and the default one overflows on JSON 50,000 levels deep.
     resourceLimits: { stackSizeMb: 64 },
   });
   await once(worker, 'message');

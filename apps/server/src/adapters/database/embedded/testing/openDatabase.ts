@@ -1,0 +1,33 @@
+import pg from 'pg';
+import { onTestFinished } from 'vitest';
+import { freshDataDirectory } from '../../../../testing/dataDirectory';
+import { openEmbeddedPostgres } from '../openEmbeddedPostgres';
+
+interface Options {
+  directory?: string;
+  maintenanceIntervalMs?: number;
+}
+
+/** Opens an embedded database with a pool, and closes both when the test ends. */
+export async function openDatabase({ directory, maintenanceIntervalMs }: Options = {}) {
+  const errors: unknown[] = [];
+  const embedded = await openEmbeddedPostgres(directory ?? (await freshDataDirectory()), {
+    onError: (error) => errors.push(error),
+    maintenanceIntervalMs,
+  });
+  const pool = new pg.Pool(embedded.poolConfig);
+
+  const close = async () => {
+    if (!pool.ending) await pool.end();
+    await embedded.close();
+  };
+  onTestFinished(close);
+
+  return { pool, poolConfig: embedded.poolConfig, errors, close };
+}
+
+export async function firstValue(database: pg.Pool | pg.ClientBase, text: string, values?: unknown[]) {
+  const { rows } = await database.query({ text, values, rowMode: 'array' });
+
+  return rows[0]?.[0];
+}
