@@ -5,6 +5,9 @@ import { dirname, join } from 'node:path';
 import { build, context } from 'esbuild';
 import { serverDirectory } from './paths.js';
 
+/** Ends esbuild's helper process, which would otherwise live as long as this one. */
+export { stop as stopBundler } from 'esbuild';
+
 /**
  * The workspace's packages are TypeScript source, so they are bundled. Node loads the rest.
  * @type {import('esbuild').Plugin}

@@ -6,7 +6,7 @@ const patiently = { timeout: 30_000 };
 const lastCheckpoint = 'select checkpoint_lsn from pg_control_checkpoint()';
 
 test('tables are vacuumed and analysed, and the log is checkpointed, without being asked', async () => {
-  const { pool, errors } = await openDatabase({ maintenanceIntervalMs: 50 });
+  const { pool, maintenanceErrors } = await openDatabase({ maintenanceIntervalMs: 50 });
   await pool.query(`
     create table "Emptied table" as select generate_series(1, 5000) as number;
     create table filled as select generate_series(1, 500) as number;
@@ -20,11 +20,11 @@ test('tables are vacuumed and analysed, and the log is checkpointed, without bei
   await expect.poll(() => firstValue(pool, emptiedSize), patiently).toBe(0);
   await expect.poll(() => firstValue(pool, plannedRows), patiently).toBe(500);
   await expect.poll(() => firstValue(pool, checkpointed, [writtenUpTo]), patiently).toBe(true);
-  expect(errors).toEqual([]);
+  expect(maintenanceErrors).toEqual([]);
 });
 
 test('maintenance waits for an open transaction, also a failed one, and then goes on', async () => {
-  const { pool, errors } = await openDatabase({ maintenanceIntervalMs: 10 });
+  const { pool, maintenanceErrors } = await openDatabase({ maintenanceIntervalMs: 10 });
   const client = await pool.connect();
 
   await client.query('begin');
@@ -38,6 +38,19 @@ test('maintenance waits for an open transaction, also a failed one, and then goe
   await client.query('rollback');
   client.release();
 
+  await expect.poll(() => firstValue(pool, lastCheckpoint), patiently).not.toBe(before);
+  expect(maintenanceErrors).toEqual([]);
+});
+
+test('a table that cannot be analysed is reported, and stops neither checkpoints nor queries', async () => {
+  const { pool, errors, maintenanceErrors } = await openDatabase({ maintenanceIntervalMs: 50 });
+  await pool.query(`
+    create table divisors as select generate_series(0, 500) as number;
+    create statistics failing on (1 / number) from divisors`);
+
+  await expect.poll(() => String(maintenanceErrors[0]), patiently).toContain('division by zero');
+
+  const before = await firstValue(pool, lastCheckpoint);
   await expect.poll(() => firstValue(pool, lastCheckpoint), patiently).not.toBe(before);
   expect(errors).toEqual([]);
 });

@@ -13,8 +13,10 @@ export interface EmbeddedPostgres {
 }
 
 export interface EmbeddedPostgresOptions {
-  /** Told when maintenance fails, and when the engine stops, after which every query fails. */
+  /** The engine has stopped, and every query fails from now on. */
   onError(error: unknown): void;
+  /** A vacuum or checkpoint failed. The database still works, and the next round tries again. */
+  onMaintenanceError?(error: unknown): void;
   maintenanceIntervalMs?: number;
 }
 
@@ -32,7 +34,7 @@ const singleConnection = {
 
 export async function openEmbeddedPostgres(
   directory: string,
-  { onError, maintenanceIntervalMs = 60_000 }: EmbeddedPostgresOptions,
+  { onError, onMaintenanceError = console.error, maintenanceIntervalMs = 60_000 }: EmbeddedPostgresOptions,
 ): Promise<EmbeddedPostgres> {
   const databaseDirectory = resolve(directory, 'database');
   const clusterDirectory = join(databaseDirectory, 'postgres');
@@ -43,7 +45,10 @@ export async function openEmbeddedPostgres(
   try {
     await initialiseIfMissing(clusterDirectory);
     await checkEngineVersion(clusterDirectory);
-    const worker = await startWorker({ clusterDirectory, maintenanceIntervalMs }, onError);
+    const worker = await startWorker(
+      { clusterDirectory, maintenanceIntervalMs },
+      { onError, onMaintenanceError },
+    );
     let closed: Promise<void> | undefined;
 
     return {

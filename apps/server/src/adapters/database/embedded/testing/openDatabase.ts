@@ -11,8 +11,10 @@ interface Options {
 /** Opens an embedded database with a pool, and closes both when the test ends. */
 export async function openDatabase({ directory, maintenanceIntervalMs }: Options = {}) {
   const errors: unknown[] = [];
+  const maintenanceErrors: unknown[] = [];
   const embedded = await openEmbeddedPostgres(directory ?? (await freshDataDirectory()), {
     onError: (error) => errors.push(error),
+    onMaintenanceError: (error) => maintenanceErrors.push(error),
     maintenanceIntervalMs,
   });
   const pool = new pg.Pool(embedded.poolConfig);
@@ -23,7 +25,7 @@ export async function openDatabase({ directory, maintenanceIntervalMs }: Options
   };
   onTestFinished(close);
 
-  return { pool, poolConfig: embedded.poolConfig, errors, close };
+  return { pool, poolConfig: embedded.poolConfig, errors, maintenanceErrors, close };
 }
 
 export async function firstValue(database: pg.Pool | pg.ClientBase, text: string, values?: unknown[]) {

@@ -1,0 +1,15 @@
+import { pathToFileURL } from 'node:url';
+import { serverProgram } from './paths.js';
+import { prepare } from './prepare.js';
+import { exitWithMessage } from './progress.js';
+
+/**
+ * Prepares the checkout, then becomes the `teamgoals` program, so that signals reach it directly.
+ * @param {string[]} args
+ */
+export async function launch(args) {
+  await prepare({ webApp: args[0] === 'serve' }).catch(exitWithMessage);
+
+  process.argv = [process.execPath, serverProgram, ...args];
+  await import(pathToFileURL(serverProgram).href);
+}
