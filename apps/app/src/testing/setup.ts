@@ -26,9 +26,13 @@ jest.mock('react-native-reanimated/mock', () => {
   return {
     ...reanimated,
     __esModule: true,
-    // The stock mock forgets a shared value on every render.
+    // The stock mock forgets a shared value on every render, and calls back too early.
     useSharedValue: (initial) => useState(() => reanimated.useSharedValue(initial))[0],
     useAnimatedRef: () => useState({ current: null })[0],
+    runOnJS:
+      (callback) =>
+      (...values) =>
+        void Promise.resolve().then(() => callback(...values)),
     measure: () => ({ pageX: swipeEdges[measurements++ % swipeEdges.length] }),
   };
 });

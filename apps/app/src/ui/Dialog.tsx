@@ -1,4 +1,4 @@
-import type { ReactNode, RefObject } from 'react';
+import { type ReactNode, type RefObject, useEffect, useState } from 'react';
 import { Animated, Modal, Text as NativeText, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoider } from '@/platform/KeyboardAvoider';
@@ -43,7 +43,14 @@ function OpenDialog({
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const { fade, rise } = useEntrance(isWide ? 8 : 64);
+  const [isShown, setShown] = useState(false);
+
   useFocusReturn();
+
+  // Until it has shown, the dialog below still traps the focus.
+  useEffect(() => {
+    if (isShown) initialFocus?.current?.focus();
+  }, [isShown, initialFocus]);
 
   return (
     <Modal
@@ -53,7 +60,7 @@ function OpenDialog({
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
-      onShow={() => requestAnimationFrame(() => initialFocus?.current?.focus())}
+      onShow={() => setShown(true)}
     >
       <Animated.View style={[styles.scrim, fade]}>
         {/* Text takes presses without taking the keyboard's focus, which a Pressable would. */}

@@ -20,6 +20,7 @@ export function DragHandle({ label, onStep, ...props }: DragHandleProps) {
       accessibilityActions={screenReaderActions}
       onAccessibilityAction={({ nativeEvent }) => onStep(nativeEvent.actionName === 'moveUp' ? -1 : 1)}
       {...keyHandlerProps({ ArrowUp: () => onStep(-1), ArrowDown: () => onStep(1) })}
+      feedback="fade"
       style={styles.handle}
       {...props}
     >

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 import { FieldError } from './FieldError';
 import { Input, type InputProps } from './Input';
 import { makeStyles, radius, type TextTone, typeScale, useTheme } from './theme';
@@ -74,8 +74,19 @@ export function InlineText(props: InlineTextProps) {
     return true;
   }
 
-  const saveOnUnmount = useEffectEvent(save);
-  useEffect(() => () => void saveOnUnmount(), []);
+  // An app or tab that goes to the background may never come back.
+  const saveOnLeaving = useEffectEvent(save);
+  useEffect(() => {
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'background' && saveOnLeaving(),
+    );
+
+    return () => {
+      subscription.remove();
+      saveOnLeaving();
+    };
+  }, []);
 
   useEffect(() => {
     if (!saved) return;
