@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname } from 'node:path';
 import { build, context } from 'esbuild';
 import { serverDirectory } from './paths.js';
 
@@ -25,7 +25,7 @@ const leaveNpmPackagesOut = {
 const options = {
   absWorkingDir: serverDirectory,
   entryPoints: {
-    ...(existsSync(join(serverDirectory, 'src/main.ts')) && { main: './src/main.ts' }),
+    main: './src/main.ts',
     databaseWorker: './src/adapters/database/embedded/worker.ts',
     databaseInitialiser: './src/adapters/database/embedded/initialiser.ts',
   },

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { endWithParent } from './endWithParent.js';
 import { expoEnvironment } from './expoEnvironment.js';
 import { installDependencies } from './installDependencies.js';
 import { appDirectory, serverProgram } from './paths.js';
@@ -13,6 +14,7 @@ const metroPort = process.env.RCT_METRO_PORT ?? '8081';
 const serverUrl = `http://localhost:${serverPort}`;
 const appOrigin = `http://localhost:${metroPort}`;
 
+endWithParent();
 await installDependencies().catch(exitWithMessage);
 const { watchServer } = await import('./buildServer.js');
 

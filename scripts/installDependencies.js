@@ -16,7 +16,7 @@ export async function installDependencies() {
 }
 
 /** npm lists what it installed when an install completes, so one made by hand counts and a broken-off one does not. */
-export function dependenciesAreCurrent() {
+function dependenciesAreCurrent() {
   const installedList = join(rootDirectory, 'node_modules/.package-lock.json');
   if (!existsSync(installedList)) return false;
 

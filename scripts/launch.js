@@ -1,4 +1,5 @@
 import { pathToFileURL } from 'node:url';
+import { endWithParent } from './endWithParent.js';
 import { serverProgram } from './paths.js';
 import { prepare } from './prepare.js';
 import { exitWithMessage } from './progress.js';
@@ -8,6 +9,7 @@ import { exitWithMessage } from './progress.js';
  * @param {string[]} args
  */
 export async function launch(args) {
+  endWithParent();
   await prepare({ webApp: args[0] === 'serve' }).catch(exitWithMessage);
 
   process.argv = [process.execPath, serverProgram, ...args];

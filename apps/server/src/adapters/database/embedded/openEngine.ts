@@ -7,6 +7,8 @@ const settings = {
   fsync: 'on',
   // The default, fdatasync, does nothing under Emscripten.
   wal_sync_method: 'fsync',
+  // All of it is resident from the start, and the operating system caches the files too.
+  shared_buffers: '64MB',
   // Clients get ordinary errors themselves, so the log holds only why the engine stopped.
   log_min_messages: 'fatal',
   log_min_error_statement: 'panic',

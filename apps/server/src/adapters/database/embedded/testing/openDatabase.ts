@@ -8,7 +8,7 @@ interface Options {
   maintenanceIntervalMs?: number;
 }
 
-/** Opens an embedded database with a pool, and closes both when the test ends. */
+/** Opens an embedded database with a pool, and closes it when the test ends. */
 export async function openDatabase({ directory, maintenanceIntervalMs }: Options = {}) {
   const errors: unknown[] = [];
   const maintenanceErrors: unknown[] = [];
@@ -20,10 +20,13 @@ export async function openDatabase({ directory, maintenanceIntervalMs }: Options
   const pool = new pg.Pool(embedded.poolConfig);
 
   const close = async () => {
-    if (!pool.ending) await pool.end();
+    await pool.end();
     await embedded.close();
   };
-  onTestFinished(close);
+
+  // Without ending the pool, which would wait for ever on a client that a failed test did not release.
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  onTestFinished(embedded.close);
 
   return { pool, poolConfig: embedded.poolConfig, errors, maintenanceErrors, close };
 }
