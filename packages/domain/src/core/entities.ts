@@ -3,7 +3,7 @@ import { checklistEntrySchema } from '../checklists/schema';
 import { checkInSchema, goalSchema, objectiveSchema } from '../goals/schema';
 import { itemSchema } from '../items/schema';
 import { reportSchema } from '../reports/schema';
-import { subscriptionSchema } from '../subscriptions/schema';
+import { subscriberSchema } from '../subscribers/schema';
 import { memberSchema, teamSchema } from '../teams/schema';
 
 /** Every kind of team data. `plural` names its table and its list in the feed. */
@@ -15,7 +15,7 @@ export const entities = {
   checkIn: { schema: checkInSchema, plural: 'checkIns', noun: 'check-in' },
   item: { schema: itemSchema, plural: 'items', noun: 'item' },
   checklistEntry: { schema: checklistEntrySchema, plural: 'checklistEntries', noun: 'checklist row' },
-  subscription: { schema: subscriptionSchema, plural: 'subscriptions', noun: 'subscription' },
+  subscriber: { schema: subscriberSchema, plural: 'subscribers', noun: 'subscriber' },
   report: { schema: reportSchema, plural: 'reports', noun: 'report' },
 } as const;
 

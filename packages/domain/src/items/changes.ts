@@ -58,7 +58,7 @@ export const handOver = (draft: Draft, item: Item, assigneeId: string, { needsRe
 export const followersOf = (draft: Draft, item: Item): string[] => [
   item.assigneeId,
   item.creatorId,
-  ...draft.where('subscription', 'itemId', item.id).map((subscription) => subscription.userId),
+  ...draft.where('subscriber', 'itemId', item.id).map((subscriber) => subscriber.userId),
 ];
 
 export function alertAbout(draft: Draft, actor: Member, item: Item, kind: AlertKind, people: string[]): void {

@@ -2,7 +2,7 @@ import { defineCommand, newRowId } from '../core/command';
 import type { Draft } from '../core/draft';
 import { baseVersion, id } from '../core/fields';
 import { Refusal } from '../core/refusal';
-import { subscribe } from '../subscriptions/changes';
+import { subscribe } from '../subscribers/changes';
 import {
   alertAbout,
   cannotChangeItem,
@@ -104,7 +104,7 @@ export const deleteItem = defineCommand({
     }
 
     draft.removeWhere('checklistEntry', 'itemId', itemId);
-    draft.removeWhere('subscription', 'itemId', itemId);
+    draft.removeWhere('subscriber', 'itemId', itemId);
     draft.remove('item', itemId);
 
     return itemId;

@@ -19,7 +19,9 @@ export const isOverdue = (item: Pick<Item, 'state' | 'dueDate'>, today: Day): bo
 
 export const isDueBy = (item: Item, day: Day): boolean => item.dueDate !== null && item.dueDate <= day;
 
-export const byLatestCompletion = (a: Item, b: Item): number =>
+type Completed = Pick<Item, 'id' | 'completedAt'>;
+
+export const byLatestCompletion = (a: Completed, b: Completed): number =>
   compareText(b.completedAt ?? '', a.completedAt ?? '') || compareText(b.id, a.id);
 
 /** Splits one person's items into the three sections of Today. */

@@ -8,9 +8,8 @@ import { byCreation, isActive } from '../goals/rules';
 import type { Goal } from '../goals/schema';
 import { byPosition, compareText } from '../items/order';
 import { byLatestCompletion, isOpen, isOverdue } from '../items/rules';
-import type { Item } from '../items/schema';
 import type { Team } from '../teams/schema';
-import { type LoggedChanges, type TeamState, undo } from './history';
+import { type LoggedChanges, type ReportedItem, type TeamState, undo } from './history';
 import { type ReportWeek, weekStartOf } from './schedule';
 import type { Report, ReportBody, ReportGoal, ReportItem, ReportSection } from './schema';
 
@@ -95,7 +94,12 @@ function byGoal(state: TeamState) {
 
 type StateByGoal = ReturnType<typeof byGoal>;
 
-const freeze = ({ id, title, assigneeId, dueDate }: Item): ReportItem => ({ id, title, assigneeId, dueDate });
+const freeze = ({ id, title, assigneeId, dueDate }: ReportedItem): ReportItem => ({
+  id,
+  title,
+  assigneeId,
+  dueDate,
+});
 
 function progressOver(goal: Goal, atStart: StateByGoal, atEnd: StateByGoal) {
   const before = atStart.goals.get(goal.id);

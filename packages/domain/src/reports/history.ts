@@ -7,16 +7,23 @@ export interface LoggedChanges {
   changes: Change[];
 }
 
-type Reported = 'goal' | 'objective' | 'item';
+export type ReportedItem = Pick<
+  Row<'item'>,
+  'id' | 'title' | 'goalId' | 'assigneeId' | 'dueDate' | 'state' | 'completedAt'
+>;
 
-export type TeamState = { [Entity in Reported]: Row<Entity>[] };
+export interface TeamState {
+  goal: Row<'goal'>[];
+  objective: Row<'objective'>[];
+  item: ReportedItem[];
+}
 
 /** The team before the given entries of its log, which are in order and reach up to `state`. */
 export function undo(state: TeamState, log: readonly LoggedChanges[]): TeamState {
   const newestFirst = log.flatMap((entry) => entry.changes).reverse();
 
-  function rewind<Entity extends Reported>(entity: Entity, rows: Row<Entity>[]): Row<Entity>[] {
-    const rowsById = new Map(rows.map((row) => [row.id, row]));
+  function rewind<Entity extends keyof TeamState, Kept extends { id: string }>(entity: Entity, rows: Kept[]) {
+    const rowsById = new Map<string, Kept | Row<Entity>>(rows.map((row) => [row.id, row]));
 
     for (const change of newestFirst) {
       if (!isAbout(change, entity)) continue;

@@ -51,6 +51,6 @@ export function releaseMember(draft: Draft, userId: string): void {
     }
   }
 
-  draft.removeWhere('subscription', 'userId', userId);
+  draft.removeWhere('subscriber', 'userId', userId);
   draft.remove('member', userId);
 }

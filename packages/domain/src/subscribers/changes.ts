@@ -2,8 +2,7 @@ import { derivedId } from '../core/derivedId';
 import type { Draft } from '../core/draft';
 
 export function subscribe(draft: Draft, itemId: string, userId: string): void {
-  const id = derivedId('subscription', itemId, userId);
+  const id = derivedId('subscriber', itemId, userId);
 
-  if (!draft.get('subscription', id))
-    draft.insert('subscription', { id, itemId, userId, createdAt: draft.now });
+  if (!draft.get('subscriber', id)) draft.insert('subscriber', { id, itemId, userId, createdAt: draft.now });
 }

@@ -1,0 +1,61 @@
+import type {
+  Activity,
+  Alert,
+  Change,
+  EntityName,
+  Instant,
+  Plural,
+  ReportBody,
+  Row,
+} from '@teamgoals/domain';
+import type { ColumnType, Generated, Kysely } from 'kysely';
+
+type Json<Value> = ColumnType<Value, string, string>;
+
+type EntityTables = { [Entity in EntityName as Plural<Entity>]: Row<Entity> };
+
+export interface Tables extends EntityTables {
+  secrets: { name: string; value: string };
+  attempts: { key: string; points: number; expire: number };
+  users: { id: string; email: string; displayName: string; passwordHash: string; createdAt: Instant };
+  challenges: {
+    id: string;
+    purpose: 'signUp' | 'signIn' | 'reset';
+    email: string;
+    codeHash: string | null;
+    displayName: string | null;
+    passwordHash: string | null;
+    tries: number;
+    expiresAt: Instant;
+  };
+  sessions: { id: string; userId: string; generation: number; createdAt: Instant; expiresAt: Instant };
+  refreshTokens: { hash: string; sessionId: string; generation: number };
+  teamCounters: { teamId: string; sequence: number; token: string; at: Instant };
+  changeLog: {
+    teamId: string;
+    sequence: number;
+    token: string;
+    previousToken: string;
+    at: Instant;
+    commandId: string;
+    actorId: string | null;
+    overtaken: boolean;
+    changes: Json<Change[]>;
+  };
+  receipts: {
+    teamId: string;
+    commandId: string;
+    actorId: string;
+    name: string;
+    rowId: string | null;
+    at: Instant;
+  };
+  tombstones: { teamId: string; id: string; entity: EntityName; version: number };
+  inviteCodes: { teamId: string; code: string };
+  itemActivity: Activity & { teamId: string; ordinal: Generated<number> };
+  alerts: Alert & { ordinal: Generated<number> };
+  reportSchedules: { teamId: string; windowStart: Instant; cutoff: Instant };
+  reportBodies: { teamId: string; reportId: string; body: Json<ReportBody> };
+}
+
+export type Db = Kysely<Tables>;

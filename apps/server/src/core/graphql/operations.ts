@@ -1,0 +1,97 @@
+import type { ObjectRef } from '@pothos/core';
+import { fields, type Member, parseOrRefuse } from '@teamgoals/domain';
+import * as z from 'zod';
+import { builder, type Types } from './builder';
+import type { Context } from './context';
+import { inputFieldsFrom } from './fromZod';
+
+// Root fields are declared through these, so each has valid arguments and a signed-in caller.
+
+interface Operation<Shape extends z.ZodRawShape, Result, Extra = unknown> {
+  description: string;
+  type: ObjectRef<Types, Result>;
+  nullable?: boolean;
+  input: Shape;
+  resolve(
+    input: z.output<z.ZodObject<Shape>> & Extra,
+    context: Context,
+  ): Promise<NoInfer<Result> | null | undefined>;
+}
+
+export const capitalise = (name: string) => name.charAt(0).toUpperCase() + name.slice(1);
+
+export function query<Shape extends z.ZodRawShape, Result>(
+  name: string,
+  operation: Operation<Shape, Result>,
+): void {
+  const schema = z.object(operation.input);
+
+  builder.queryField(name, (t) =>
+    t.field({
+      ...outputOf(operation),
+      args: inputFieldsFrom<'Arg'>(t.arg, schema),
+      resolve: (_, args, context) => resolveChecked(operation, schema, args, context),
+    }),
+  );
+}
+
+/** A query that takes `teamId`, and answers only that team's members. */
+export function teamQuery<Shape extends z.ZodRawShape, Result>(
+  name: string,
+  operation: Operation<Shape, Result, { teamId: string; member: Member }>,
+): void {
+  query(name, {
+    ...operation,
+    input: { teamId: fields.id, ...operation.input },
+    async resolve(parsed, context) {
+      const input = parsed as z.output<z.ZodObject<Shape>> & { teamId: string };
+
+      return operation.resolve({ ...input, member: await context.requireMember(input.teamId) }, context);
+    },
+  });
+}
+
+const commandId = fields.id.nullish();
+
+export function mutation<Shape extends z.ZodRawShape, Result>(
+  name: string,
+  operation: Operation<Shape, Result, { commandId?: string | null }>,
+): void {
+  const schema = z.object({ commandId, ...operation.input });
+  const inputType = builder.inputType(`${capitalise(name)}Input`, {
+    fields: (t) => inputFieldsFrom<'InputObject'>((options) => t.field(options), schema),
+  });
+
+  builder.mutationField(name, (t) =>
+    t.field({
+      ...outputOf(operation),
+      args: { input: t.arg({ type: inputType, required: true }) },
+      resolve: (_, args, context) => resolveChecked(operation, schema, args.input, context),
+    }),
+  );
+}
+
+const outputOf = ({
+  description,
+  type,
+  nullable,
+}: {
+  description: string;
+  type: unknown;
+  nullable?: boolean;
+}) => ({
+  description,
+  type: type as ObjectRef<Types, unknown>,
+  nullable: nullable ?? false,
+});
+
+function resolveChecked(
+  operation: { resolve(input: never, context: Context): Promise<unknown> },
+  schema: z.ZodType,
+  input: unknown,
+  context: Context,
+): Promise<unknown> {
+  void context.viewer;
+
+  return operation.resolve(parseOrRefuse(schema, input) as never, context);
+}

@@ -1,0 +1,11 @@
+import '../../features/accounts/graphql';
+import '../../features/alerts/graphql';
+import '../../features/goals/graphql';
+import '../../features/items/graphql';
+import '../../features/reports/graphql';
+import '../../features/teams/graphql';
+import '../feed/graphql';
+import './commandMutations';
+import { builder } from './builder';
+
+export const schema = builder.toSchema();

@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import type { GraphQLSchema } from 'graphql';
+import mercurius from 'mercurius';
+import type { Services } from '../services';
+import { Context } from './context';
+import { formatErrors, httpStatusOf } from './errors';
+import { limitRules, parseOptions, type RequestLimit } from './limits';
+
+export async function serveGraphqlOverHttp(
+  app: FastifyInstance,
+  schema: GraphQLSchema,
+  services: Services,
+  limit: RequestLimit,
+): Promise<void> {
+  const answerFor = (errors: readonly Error[], data: unknown = null) => {
+    const formatted = formatErrors(errors, services.log);
+
+    return { statusCode: httpStatusOf(formatted), response: { data: data as null, errors: formatted } };
+  };
+
+  await app.register(async (scope) => {
+    // Mercurius's own handler would build the context again, and fail the same way.
+    scope.setErrorHandler((error: Error & { statusCode?: number }, _request, reply) => {
+      const { statusCode, response } = answerFor([Object.assign(new Error(), { originalError: error })]);
+
+      return reply.code(error.statusCode ?? statusCode).send(response);
+    });
+
+    await scope.register(mercurius, {
+      schema,
+      jit: 1,
+      errorHandler: false,
+      validationRules: limitRules,
+      graphql: { parseOptions },
+      errorFormatter: ({ errors, data }) => answerFor(errors, data),
+      async context(request) {
+        const viewer = await services.sessions.viewerOf(request.headers.authorization);
+        await limit(viewer?.userId ?? request.ip);
+
+        return new Context(services, viewer, request.ip);
+      },
+    });
+  });
+}

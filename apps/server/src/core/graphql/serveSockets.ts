@@ -1,0 +1,89 @@
+import type { FastifyInstance } from 'fastify';
+import { GraphQLError, type GraphQLSchema, getOperationAST, parse, specifiedRules, validate } from 'graphql';
+import { CloseCode } from 'graphql-ws';
+import { useServer as serveGraphqlWs } from 'graphql-ws/use/ws';
+import { LRUCache } from 'lru-cache';
+import { WebSocketServer } from 'ws';
+import type { Viewer } from '../../features/accounts/sessions';
+import type { Services } from '../services';
+import { Context } from './context';
+import { badRequest, formatErrors } from './errors';
+import { LARGEST_REQUEST_BYTES, limitRules, parseOptions, type RequestLimit } from './limits';
+import { sharedSubscribe } from './sharedSubscribe';
+
+const MOST_OPERATIONS_PER_SOCKET = 500;
+
+export function serveGraphqlOverSockets(
+  app: FastifyInstance,
+  schema: GraphQLSchema,
+  services: Services,
+  limit: RequestLimit,
+): void {
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: '/graphql',
+    maxPayload: LARGEST_REQUEST_BYTES,
+  });
+  const documents = new LRUCache({ max: 200, memoMethod: (query: string) => check(schema, query) });
+
+  serveGraphqlWs<Record<string, unknown>, { viewer: Viewer }>(
+    {
+      isProd: true,
+      async onConnect({ connectionParams, extra }) {
+        const { authorization, Authorization } = connectionParams ?? {};
+        const viewer = await services.sessions.viewerOf(String(authorization ?? Authorization ?? ''));
+        if (!viewer) return false;
+
+        // Clients retry after Forbidden, with a fresh token.
+        const stopWatching = services.sessions.whenEnded(viewer, () =>
+          extra.socket.close(CloseCode.Forbidden, 'Forbidden'),
+        );
+        if (extra.socket.readyState === extra.socket.OPEN) extra.socket.once('close', stopWatching);
+        else stopWatching();
+        extra.viewer = viewer;
+
+        return true;
+      },
+      async onSubscribe({ extra, subscriptions }, id, { query, variables, operationName }) {
+        try {
+          await limit(extra.viewer?.userId ?? '');
+          if (Object.keys(subscriptions).length > MOST_OPERATIONS_PER_SOCKET) {
+            return [badRequest(`A socket can have at most ${MOST_OPERATIONS_PER_SOCKET} subscriptions`)];
+          }
+
+          const document = documents.memo(query);
+          const isSubscription = getOperationAST(document, operationName)?.operation === 'subscription';
+          const rootValue = isSubscription ? { socket: extra.socket, id } : undefined;
+          const contextValue = new Context(services, extra.viewer, extra.request.socket.remoteAddress);
+
+          return { schema, document, operationName, variableValues: variables, contextValue, rootValue };
+        } catch (error) {
+          return [
+            error instanceof GraphQLError ? error : new GraphQLError('', { originalError: error as Error }),
+          ];
+        }
+      },
+      subscribe: (args) => sharedSubscribe(args, services),
+      onError: (_context, _id, _payload, errors) => formatErrors(errors, services.log),
+      onNext: (_context, _id, _payload, _args, { data, errors }) =>
+        errors ? { data, errors: formatErrors(errors, services.log) } : undefined,
+    },
+    sockets,
+  );
+
+  app.server.on('upgrade', (request, socket, head) =>
+    sockets.handleUpgrade(request, socket, head, (client) => sockets.emit('connection', client, request)),
+  );
+  app.addHook('preClose', async () => {
+    sockets.close();
+    for (const client of sockets.clients) client.terminate();
+  });
+}
+
+function check(schema: GraphQLSchema, query: string) {
+  const document = parse(query, parseOptions);
+  const [mistake] = validate(schema, document, [...specifiedRules, ...limitRules]);
+  if (mistake) throw mistake;
+
+  return document;
+}

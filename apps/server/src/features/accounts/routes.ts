@@ -1,0 +1,85 @@
+import { confirmInput, logInInput, parseOrRefuse, resetPasswordInput, signUpInput } from '@teamgoals/domain';
+import type { FastifyInstance } from 'fastify';
+import type { Services } from '../../core/services';
+import { issueChallenge } from './challenges';
+import { deleteAccount } from './deleteAccount';
+import { hashNewPassword } from './passwords';
+import { clearRefreshCookie, handOverTokens, presentedRefreshToken } from './refreshCookie';
+import { signedOut } from './sessions';
+import { signInWithCode, signInWithPassword } from './signIn';
+
+export function accountRoutes(app: FastifyInstance, services: Services): void {
+  const { attempts, sessions, settings } = services;
+  const countCode = (email: string, address: string) =>
+    attempts.count({ codesByAddress: address, codesByEmail: email });
+
+  app.post('/auth/signup', async ({ body, ip }) => {
+    const { email, password, displayName } = parseOrRefuse(signUpInput, body);
+    await countCode(email, ip);
+
+    return issueChallenge(services, {
+      purpose: 'signUp',
+      email,
+      displayName,
+      passwordHash: await hashNewPassword(password),
+    });
+  });
+
+  app.post('/auth/login', async ({ body, ip }, reply) => {
+    const { email, password } = parseOrRefuse(logInInput, body);
+
+    if (password === undefined) {
+      await countCode(email, ip);
+      return issueChallenge(services, { purpose: 'signIn', email });
+    }
+
+    const tokens = await attempts.countFailures({ passwordsByAddress: ip, passwordsByEmail: email }, () =>
+      signInWithPassword(services, email, password),
+    );
+
+    return handOverTokens(reply, settings, tokens);
+  });
+
+  app.post('/auth/reset', async ({ body, ip }) => {
+    const { email, password } = parseOrRefuse(resetPasswordInput, body);
+    await countCode(email, ip);
+
+    return issueChallenge(services, {
+      purpose: 'reset',
+      email,
+      passwordHash: await hashNewPassword(password),
+    });
+  });
+
+  app.post('/auth/confirm', async ({ body }, reply) => {
+    const { challengeId, code } = parseOrRefuse(confirmInput, body);
+
+    return handOverTokens(reply, settings, await signInWithCode(services, challengeId, code));
+  });
+
+  app.post('/auth/refresh', async (request, reply) => {
+    const refreshToken = presentedRefreshToken(request);
+    if (!refreshToken) throw signedOut();
+
+    return handOverTokens(reply, settings, await sessions.refresh(refreshToken));
+  });
+
+  app.post('/auth/logout', async (request, reply) => {
+    const refreshToken = presentedRefreshToken(request);
+    const viewer = await sessions.viewerOf(request.headers.authorization);
+
+    if (refreshToken) await sessions.endByToken(refreshToken);
+    if (viewer) await sessions.end([viewer.sessionId]);
+
+    return clearRefreshCookie(reply).send({});
+  });
+
+  app.delete('/auth/account', async (request, reply) => {
+    const viewer = await sessions.viewerOf(request.headers.authorization);
+    if (!viewer) throw signedOut();
+
+    await deleteAccount(services, viewer.userId);
+
+    return clearRefreshCookie(reply).send({});
+  });
+}

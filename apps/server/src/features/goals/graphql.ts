@@ -1,0 +1,96 @@
+import { fields, type Goal, goalProgress, goalSchema, objectiveProgress } from '@teamgoals/domain';
+import { builder } from '../../core/graphql/builder';
+import type { BatchRead, Context } from '../../core/graphql/context';
+import { entityTypes } from '../../core/graphql/entityTypes';
+import { teamQuery } from '../../core/graphql/operations';
+import { pageInput, pageType, readPage } from '../../core/graphql/paging';
+import { anyOf, findRow, inOrderOf, rowsReferring } from '../../core/reads';
+
+teamQuery('goal', {
+  description: 'One goal, or null if the team has none with this id.',
+  type: entityTypes.goal,
+  nullable: true,
+  input: { id: fields.id },
+  resolve: ({ teamId, id }, { db }) => findRow(db, 'goal', teamId, id),
+});
+
+teamQuery('goals', {
+  description: 'Goals, oldest first.',
+  type: pageType(entityTypes.goal),
+  input: { state: goalSchema.shape.state.nullish(), ...pageInput },
+  resolve({ teamId, state, ...page }, { db }) {
+    const goals = db.selectFrom('goals').selectAll().where('teamId', '=', teamId);
+
+    return readPage(
+      state ? goals.where('state', '=', state) : goals,
+      { by: { createdAt: fields.instant, id: fields.id }, direction: 'asc' },
+      page,
+    );
+  },
+});
+
+teamQuery('checkIns', {
+  description: "The check-ins on a goal's objectives, latest first.",
+  type: pageType(entityTypes.checkIn),
+  input: { goalId: fields.id, ...pageInput },
+  resolve: ({ teamId, goalId, ...page }, { db }) =>
+    readPage(
+      db.selectFrom('checkIns').selectAll().where('teamId', '=', teamId).where('goalId', '=', goalId),
+      { by: { madeAt: fields.instant, id: fields.id }, direction: 'desc' },
+      page,
+    ),
+});
+
+const objectives = rowsReferring('objective', 'goalId', 'position');
+
+const noItems = { itemCount: 0, doneCount: 0, myItemCount: 0, myDoneCount: 0 };
+
+const totals: BatchRead<typeof noItems> = async ({ db, viewer }, teamId, goalIds) => {
+  const rows = await db
+    .selectFrom('items')
+    .select(({ fn }) => {
+      const all = fn.countAll<number>();
+      const mine = all.filterWhere('assigneeId', '=', viewer.userId);
+
+      return [
+        'goalId as id',
+        all.as('itemCount'),
+        all.filterWhere('state', '=', 'done').as('doneCount'),
+        mine.as('myItemCount'),
+        mine.filterWhere('state', '=', 'done').as('myDoneCount'),
+      ];
+    })
+    .where('teamId', '=', teamId)
+    .where('goalId', '=', anyOf(goalIds))
+    .groupBy('goalId')
+    .execute();
+
+  return inOrderOf(goalIds, rows).map((row) => row ?? noItems);
+};
+
+const total = (name: keyof typeof noItems) => async (goal: Goal, _: object, context: Context) =>
+  (await context.load(totals, goal.teamId, goal.id))[name];
+
+builder.objectFields(entityTypes.goal, (t) => ({
+  objectives: t.field({
+    type: [entityTypes.objective],
+    resolve: (goal, _, context) => context.load(objectives, goal.teamId, goal.id),
+  }),
+  progress: t.float({
+    description: 'From 0 to 100, unrounded.',
+    resolve: async (goal, _, context) =>
+      goalProgress(
+        goal,
+        ...(await Promise.all([
+          context.load(objectives, goal.teamId, goal.id),
+          context.load(totals, goal.teamId, goal.id),
+        ])),
+      ),
+  }),
+  itemCount: t.int({ resolve: total('itemCount') }),
+  doneCount: t.int({ resolve: total('doneCount') }),
+  myItemCount: t.int({ resolve: total('myItemCount') }),
+  myDoneCount: t.int({ resolve: total('myDoneCount') }),
+}));
+
+builder.objectField(entityTypes.objective, 'progress', (t) => t.float({ resolve: objectiveProgress }));

@@ -1,0 +1,83 @@
+import { activitySchema, fields, type Item, itemSchema } from '@teamgoals/domain';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { builder } from '../../core/graphql/builder';
+import { entityTypes } from '../../core/graphql/entityTypes';
+import { objectFrom } from '../../core/graphql/fromZod';
+import { teamQuery } from '../../core/graphql/operations';
+import { type Order, pageInput, pageType, readPage } from '../../core/graphql/paging';
+import { findRow, rowsReferring } from '../../core/reads';
+
+const listOrder: Order<Item> = { by: { sortKey: itemSchema.shape.sortKey, id: fields.id }, direction: 'asc' };
+const latestDoneFirst: Order<Item> = {
+  by: { completedAt: fields.instant, id: fields.id },
+  direction: 'desc',
+};
+
+teamQuery('item', {
+  description: 'One item, or null if the team has none with this id.',
+  type: entityTypes.item,
+  nullable: true,
+  input: { id: fields.id },
+  resolve: ({ teamId, id }, { db }) => findRow(db, 'item', teamId, id),
+});
+
+teamQuery('items', {
+  description:
+    'Items in list order. `open` leaves out the done ones. With `state: done`, the latest come first.',
+  type: pageType(entityTypes.item),
+  input: {
+    assigneeId: fields.id.nullish(),
+    goalId: fields.id.nullish(),
+    state: itemSchema.shape.state.nullish(),
+    open: z.boolean().nullish(),
+    ...pageInput,
+  },
+  resolve({ teamId, assigneeId, goalId, state, open, first, after }, { db }) {
+    let items = db.selectFrom('items').selectAll().where('teamId', '=', teamId);
+
+    if (assigneeId) items = items.where('assigneeId', '=', assigneeId);
+    if (goalId) items = items.where('goalId', '=', goalId);
+    // Written out, so that a kept plan can use the indexes of done items.
+    if (state) items = items.where('state', '=', sql.lit(state));
+    if (typeof open === 'boolean') items = items.where('state', open ? '<>' : '=', sql.lit('done'));
+
+    return readPage(items, state === 'done' || open === false ? latestDoneFirst : listOrder, {
+      first,
+      after,
+    });
+  },
+});
+
+teamQuery('itemActivity', {
+  description: "An item's history, latest first.",
+  type: pageType(objectFrom('Activity', activitySchema)),
+  input: { itemId: fields.id, ...pageInput },
+  resolve: ({ teamId, itemId, ...page }, { db }) =>
+    readPage(
+      db
+        .selectFrom('itemActivity')
+        .selectAll()
+        .where('teamId', '=', teamId)
+        .where('itemId', '=', itemId)
+        .where(({ exists, selectFrom }) =>
+          exists(selectFrom('items').select('id').where('teamId', '=', teamId).where('id', '=', itemId)),
+        ),
+      { by: { ordinal: z.int() }, direction: 'desc' },
+      page,
+    ),
+});
+
+const checklists = rowsReferring('checklistEntry', 'itemId', 'position');
+const subscribers = rowsReferring('subscriber', 'itemId', 'createdAt');
+
+builder.objectFields(entityTypes.item, (t) => ({
+  checklist: t.field({
+    type: [entityTypes.checklistEntry],
+    resolve: (item, _, context) => context.load(checklists, item.teamId, item.id),
+  }),
+  subscribers: t.field({
+    type: [entityTypes.subscriber],
+    resolve: (item, _, context) => context.load(subscribers, item.teamId, item.id),
+  }),
+}));

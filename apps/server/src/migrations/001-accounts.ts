@@ -1,0 +1,45 @@
+import { type Kysely, sql } from 'kysely';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table secrets (name text primary key, value text not null);
+
+    -- The shape that rate-limiter-flexible expects.
+    create table attempts (key varchar(255) primary key, points integer not null default 0, expire bigint);
+
+    create table users (
+      id uuid primary key,
+      email text not null unique,
+      "displayName" text not null,
+      "passwordHash" text not null,
+      "createdAt" timestamptz(3) not null
+    );
+
+    create table challenges (
+      id uuid primary key,
+      purpose text not null,
+      email text not null,
+      "codeHash" text,
+      "displayName" text,
+      "passwordHash" text,
+      tries integer not null,
+      "expiresAt" timestamptz(3) not null
+    );
+
+    create table sessions (
+      id uuid primary key,
+      "userId" uuid not null references users on delete cascade,
+      generation integer not null,
+      "createdAt" timestamptz(3) not null,
+      "expiresAt" timestamptz(3) not null
+    );
+    create index on sessions ("userId");
+
+    create table "refreshTokens" (
+      hash text primary key,
+      "sessionId" uuid not null references sessions on delete cascade,
+      generation integer not null
+    );
+    create index on "refreshTokens" ("sessionId");
+  `.execute(db);
+}

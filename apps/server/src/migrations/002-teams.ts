@@ -1,0 +1,209 @@
+import { type Kysely, sql } from 'kysely';
+
+// Deleting a team's counter deletes everything of that team.
+const teamId = sql.raw('"teamId" uuid not null references "teamCounters" on delete cascade');
+const rowColumns = sql`${teamId}, id uuid not null, version integer not null, primary key ("teamId", id)`;
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table "teamCounters" (
+      "teamId" uuid primary key,
+      sequence bigint not null,
+      token text not null,
+      at timestamptz(3) not null
+    );
+
+    create table "changeLog" (
+      ${teamId},
+      sequence bigint not null,
+      token text not null,
+      "previousToken" text not null,
+      at timestamptz(3) not null,
+      "commandId" uuid not null,
+      "actorId" uuid,
+      overtaken boolean not null,
+      changes json not null,
+      primary key ("teamId", sequence)
+    );
+    create index on "changeLog" ("teamId", at);
+
+    create table receipts (
+      ${teamId},
+      "commandId" uuid not null,
+      "actorId" uuid not null,
+      name text not null,
+      "rowId" uuid,
+      at timestamptz(3) not null,
+      primary key ("teamId", "commandId")
+    );
+
+    create table tombstones (
+      ${teamId},
+      id uuid not null,
+      entity text not null,
+      version integer not null,
+      primary key ("teamId", id, entity)
+    );
+
+    create table teams (
+      ${rowColumns},
+      name text not null,
+      "ownerId" uuid not null,
+      "weekStartDay" integer not null,
+      timezone text not null,
+      "createdAt" timestamptz(3) not null
+    );
+
+    create table "inviteCodes" (${teamId} primary key, code text not null unique);
+
+    create table members (
+      ${rowColumns},
+      role text not null,
+      "joinedAt" timestamptz(3) not null,
+      foreign key (id) references users
+    );
+    create index on members (id);
+    create index on members ("teamId", "joinedAt", id);
+
+    create table goals (
+      ${rowColumns},
+      title text not null,
+      description text,
+      "ownerId" uuid not null,
+      "startDate" date not null,
+      "endDate" date not null,
+      state text not null,
+      "frozenProgress" double precision,
+      "needsReview" boolean not null,
+      "createdAt" timestamptz(3) not null
+    );
+
+    create table objectives (
+      ${rowColumns},
+      "goalId" uuid not null,
+      title text not null,
+      "startValue" double precision not null,
+      "targetValue" double precision not null,
+      "currentValue" double precision not null,
+      unit text,
+      "ownerId" uuid not null,
+      "checkedInAt" timestamptz(3),
+      position integer not null,
+      "needsReview" boolean not null
+    );
+    create index on objectives ("teamId", "goalId");
+
+    create table "checkIns" (
+      ${rowColumns},
+      "goalId" uuid not null,
+      "objectiveId" uuid not null,
+      value double precision not null,
+      note text,
+      "authorId" uuid not null,
+      "madeAt" timestamptz(3) not null
+    );
+    create index on "checkIns" ("teamId", "goalId", "madeAt", id);
+
+    create table items (
+      ${rowColumns},
+      title text not null,
+      notes text,
+      "goalId" uuid,
+      "dueDate" date,
+      "todayFlag" boolean not null,
+      "assigneeId" uuid not null,
+      "creatorId" uuid not null,
+      state text not null,
+      "sortKey" text collate "C" not null,
+      "completionIds" uuid[] not null,
+      "completedAt" timestamptz(3),
+      "checklistTotal" integer not null,
+      "checklistDone" integer not null,
+      "needsReview" boolean not null,
+      "createdAt" timestamptz(3) not null,
+      "updatedAt" timestamptz(3) not null
+    ) with (fillfactor = 85);
+    create index on items ("teamId", "sortKey", id);
+    create index on items ("teamId", "assigneeId", "sortKey", id);
+    create index on items ("teamId", "goalId", "sortKey", id);
+    create index on items ("teamId", "assigneeId", "completedAt", id) where state = 'done';
+    create index on items ("teamId", "goalId", "completedAt", id) where state = 'done';
+
+    create table "checklistEntries" (
+      ${rowColumns},
+      "itemId" uuid not null,
+      text text not null,
+      checked boolean not null,
+      position integer not null
+    );
+    create index on "checklistEntries" ("teamId", "itemId");
+
+    create table subscribers (
+      ${rowColumns},
+      "itemId" uuid not null,
+      "userId" uuid not null,
+      "createdAt" timestamptz(3) not null
+    );
+    create index on subscribers ("teamId", "itemId");
+
+    create table "itemActivity" (
+      ${teamId},
+      id uuid not null,
+      ordinal bigint generated always as identity,
+      "itemId" uuid not null,
+      "actorId" uuid,
+      kind text not null,
+      "from" text,
+      "to" text,
+      "createdAt" timestamptz(3) not null,
+      primary key ("teamId", "itemId", ordinal)
+    );
+
+    create table alerts (
+      ${teamId},
+      id uuid not null,
+      ordinal bigint generated always as identity,
+      "userId" uuid not null,
+      kind text not null,
+      "refType" text not null,
+      "refId" uuid not null,
+      "actorId" uuid,
+      subject text not null,
+      read boolean not null,
+      "createdAt" timestamptz(3) not null,
+      primary key ("teamId", id)
+    );
+    create index on alerts ("userId", ordinal);
+    create index on alerts ("userId", "teamId") where not read;
+
+    create table reports (
+      ${rowColumns},
+      "weekStart" date not null,
+      "windowStart" timestamptz(3) not null,
+      "windowEnd" timestamptz(3) not null,
+      timezone text not null,
+      partial boolean not null,
+      "noActivity" boolean not null,
+      "createdCount" integer not null,
+      "doneCount" integer not null,
+      "overdueCount" integer not null,
+      "checkInCount" integer not null,
+      "generatedAt" timestamptz(3) not null
+    );
+    create unique index on reports ("teamId", "windowStart");
+
+    create table "reportBodies" (
+      ${teamId},
+      "reportId" uuid not null,
+      body json not null,
+      primary key ("teamId", "reportId")
+    );
+
+    create table "reportSchedules" (
+      ${teamId} primary key,
+      "windowStart" timestamptz(3) not null,
+      cutoff timestamptz(3) not null
+    );
+    create index on "reportSchedules" (cutoff);
+  `.execute(db);
+}

@@ -1,0 +1,61 @@
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import { openDatabase } from './adapters/database/openDatabase';
+import { createMailer } from './adapters/mail/mailer';
+import type { Clock } from './core/clock';
+import { CommandRunner } from './core/commands/commandRunner';
+import { TeamFeeds } from './core/feed/teamFeeds';
+import type { Services } from './core/services';
+import { Signals } from './core/signals';
+import { AttemptLimits } from './features/accounts/attemptLimits';
+import { loadSecret } from './features/accounts/secret';
+import { Sessions } from './features/accounts/sessions';
+import { migrate } from './migrations/migrate';
+import type { Settings } from './settings';
+
+export interface OpenServices {
+  services: Services;
+  pool: pg.Pool;
+  close(): Promise<void>;
+}
+
+/** Opens and migrates the database, and builds what stands on it. */
+export async function openServices(settings: Settings, clock: Clock, log: Logger): Promise<OpenServices> {
+  const database = await openDatabase(settings, log);
+  const { db, pool } = database;
+
+  try {
+    await migrate(db);
+
+    const mailer = await createMailer(settings, log);
+    const signals = new Signals(db, log, settings.DATABASE_URL);
+    const sessions = new Sessions(db, clock, signals, await loadSecret(db, 'sessions'));
+    const feeds = new TeamFeeds(db, signals, log);
+    const runner = new CommandRunner(db, clock, feeds, signals);
+    await signals.start();
+
+    return {
+      services: {
+        settings,
+        clock,
+        log,
+        db,
+        mailer,
+        signals,
+        feeds,
+        runner,
+        sessions,
+        attempts: new AttemptLimits(pool),
+      },
+      pool,
+      async close() {
+        feeds.close();
+        await signals.close();
+        await database.close();
+      },
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

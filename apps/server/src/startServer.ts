@@ -1,0 +1,39 @@
+import type { AddressInfo } from 'node:net';
+import { type AppOptions, createApp } from './core/http/createApp';
+import { type Jobs, startJobs } from './core/jobs/startJobs';
+import type { OpenServices } from './openServices';
+
+export interface RunningServer {
+  url: string;
+  jobs: Jobs;
+  /** Lets requests and jobs finish, then closes the services. */
+  stop(): Promise<void>;
+}
+
+/** The API, the web app and the workers, in one process. */
+export async function startServer(
+  { services, pool, close }: OpenServices,
+  options: AppOptions = {},
+): Promise<RunningServer> {
+  const { HOST, PORT, PUBLIC_URL } = services.settings;
+  const app = await createApp(services, options);
+  let jobs: Jobs | undefined;
+
+  async function stop() {
+    await Promise.all([app.close(), jobs?.stop()]);
+    await close();
+  }
+
+  try {
+    jobs = await startJobs(services, pool);
+    await app.listen({ host: HOST, port: PORT });
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+
+  const { port } = app.server.address() as AddressInfo;
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
+
+  return { url: PUBLIC_URL ?? `http://${host.includes(':') ? `[${host}]` : host}:${port}`, jobs, stop };
+}

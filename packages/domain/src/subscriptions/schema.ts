@@ -1,4 +1,0 @@
-import * as z from 'zod';
-import { id, instant, rowFields } from '../core/fields';
-
-export const subscriptionSchema = z.object({ ...rowFields, itemId: id, userId: id, createdAt: instant });

@@ -1,0 +1,65 @@
+import { ClientError, GraphQLClient } from 'graphql-request';
+import { Observable } from '../observable';
+import { failureFrom, hasCode, Unreachable, withTimeout } from './failures';
+import type { Session } from './session';
+
+const TIMEOUT_MILLISECONDS = 30_000;
+
+/** GraphQL over HTTP as the signed-in user. It throws a `Refusal` or `Unreachable`. */
+export class Api {
+  /** Whether the last request got through. */
+  isReachable = true;
+  readonly reachability = new Observable();
+  private readonly client: GraphQLClient;
+
+  constructor(private readonly session: Session) {
+    this.client = new GraphQLClient(`${session.serverUrl}/graphql`, { excludeOperationName: true });
+  }
+
+  async request<Data>(query: string, variables: object = {}): Promise<Data> {
+    try {
+      const data = await this.send<Data>(query, variables).catch((error) => {
+        if (hasCode(error, 'UNAUTHENTICATED')) return this.send<Data>(query, variables);
+        throw error;
+      });
+      this.setReachable(true);
+
+      return data;
+    } catch (error) {
+      this.setReachable(!(error instanceof Unreachable));
+      throw error;
+    }
+  }
+
+  private async send<Data>(query: string, variables: object): Promise<Data> {
+    const token = await this.session.accessToken();
+
+    try {
+      const { data } = await withTimeout(TIMEOUT_MILLISECONDS, (signal) =>
+        this.client.rawRequest<Data>({
+          query,
+          variables,
+          signal,
+          requestHeaders: { authorization: `Bearer ${token}` },
+        }),
+      );
+      // A captive portal answers 200 to anything.
+      if (!data) throw new Unreachable();
+
+      return data;
+    } catch (error) {
+      const [first] = (error instanceof ClientError && error.response.errors) || [];
+      const failure = failureFrom({ message: first?.message, ...first?.extensions });
+      if (hasCode(failure, 'UNAUTHENTICATED')) this.session.discard(token);
+
+      throw failure;
+    }
+  }
+
+  private setReachable(isReachable: boolean): void {
+    if (this.isReachable === isReachable) return;
+
+    this.isReachable = isReachable;
+    this.reachability.notify();
+  }
+}

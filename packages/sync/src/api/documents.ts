@@ -1,0 +1,53 @@
+import {
+  type EntityName,
+  entities,
+  entityNames,
+  fieldNamesOf,
+  type Plural,
+  type Row,
+  type RowVersion,
+} from '@teamgoals/domain';
+
+/** A row as the device has it. The server looks a member's name up when it sends the row. */
+export type DeviceRow<Entity extends EntityName> = Entity extends 'member'
+  ? Row<'member'> & { displayName: string }
+  : Row<Entity>;
+
+/** The selection that gives a whole row, fit to be taken into the replica. */
+export const rowFields = (entity: EntityName): string =>
+  [...fieldNamesOf(entity), ...(entity === 'member' ? ['displayName'] : [])].join(' ');
+
+export type RowSet = Partial<Record<Plural, Row[]>>;
+
+export interface Batch {
+  previousCursor: string;
+  cursor: string;
+  commandId: string;
+  overtaken: boolean;
+  rows: RowSet;
+  deletions: Omit<RowVersion, 'row'>[];
+}
+
+const ROWS = `rows { ${entityNames.map((entity) => `${entities[entity].plural} { ${rowFields(entity)} }`).join(' ')} }`;
+
+const BATCH = `previousCursor cursor commandId overtaken ${ROWS} deletions { entity id version }`;
+
+export const SNAPSHOT = `query ($teamId: ID!, $teammates: Boolean, $after: ID) {
+  snapshot(teamId: $teamId, teammates: $teammates, after: $after) { cursor next ${ROWS} }
+}`;
+
+export const CHANGES = `query ($teamId: ID!, $after: String!) {
+  changes(teamId: $teamId, after: $after) { reset hasMore batches { ${BATCH} } }
+}`;
+
+export const TEAM_FEED = `subscription ($teamId: ID!) { teamFeed(teamId: $teamId) { ${BATCH} } }`;
+
+export const INBOX_CHANGED = 'subscription { inboxChanged }';
+
+export const mutationFor = (name: string): string =>
+  `mutation ($input: ${name.charAt(0).toUpperCase()}${name.slice(1)}Input!) { ${name}(input: $input) { id } }`;
+
+export const versionsOf = (rows: RowSet): RowVersion[] =>
+  entityNames.flatMap((entity) =>
+    (rows[entities[entity].plural] ?? []).map((row) => ({ entity, id: row.id, version: row.version, row })),
+  );

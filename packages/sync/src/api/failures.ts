@@ -1,0 +1,44 @@
+import { Refusal, type RefusalCode } from '@teamgoals/domain';
+
+/** The request got no answer that settles it, so it may or may not have been carried out. */
+export class Unreachable extends Error {
+  constructor(message = "Can't reach the server") {
+    super(message);
+  }
+}
+
+export interface FailureBody {
+  message?: string;
+  code?: string;
+  field?: string;
+}
+
+/** Only our own server's words count as a refusal. A proxy's error page or a fault is no answer. */
+export const failureFrom = ({ code, message = '', field }: FailureBody): Refusal | Unreachable =>
+  code && code !== 'INTERNAL'
+    ? new Refusal(code as RefusalCode, message, field)
+    : new Unreachable(code ? message : undefined);
+
+const temporary = new Set<RefusalCode>(['UNAUTHENTICATED', 'RATE_LIMITED', 'UNAVAILABLE']);
+
+/** Sending the same again would get the same answer. */
+export const isFinal = (error: unknown): error is Refusal =>
+  error instanceof Refusal && !temporary.has(error.code);
+
+export const hasCode = (error: unknown, code: RefusalCode): boolean =>
+  error instanceof Refusal && error.code === code;
+
+/** Gives up on a request after a while. Hermes has no `AbortSignal.timeout`. */
+export async function withTimeout<Result>(
+  milliseconds: number,
+  request: (signal: AbortSignal) => Promise<Result>,
+) {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), milliseconds);
+
+  try {
+    return await request(controller.signal);
+  } finally {
+    clearTimeout(timer);
+  }
+}

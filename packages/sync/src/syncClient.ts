@@ -1,0 +1,89 @@
+import type { Instant } from '@teamgoals/domain';
+import { Api } from './api/api';
+import { INBOX_CHANGED } from './api/documents';
+import { Live } from './api/live';
+import type { Session } from './api/session';
+import { Observable } from './observable';
+import type { DeviceStore } from './storage/deviceStore';
+import { type Surroundings, TeamSync } from './team/teamSync';
+
+export interface SyncOptions {
+  session: Session;
+  store: DeviceStore;
+  newId(): string;
+  now?(): Instant;
+  /** Where there is no global `WebSocket`. */
+  webSocketImpl?: unknown;
+}
+
+/** Everything that one signed-in user's device keeps in step with one server. */
+export class SyncClient {
+  readonly api: Api;
+  /** The user's alerts or list of teams may have changed. */
+  readonly inboxChanged = new Observable();
+  private readonly surroundings: Surroundings;
+  private readonly teams = new Map<string, TeamSync>();
+  private readonly stopFollowingInbox: () => void;
+
+  constructor(private readonly options: SyncOptions) {
+    const { session, store, newId, now = () => new Date().toISOString() } = options;
+    const live = new Live(session, options.webSocketImpl);
+    const notify = () => this.inboxChanged.notify();
+
+    this.api = new Api(session);
+    this.surroundings = { userId: session.userId, api: this.api, live, store, newId, now };
+    this.stopFollowingInbox = live.follow(INBOX_CHANGED, {}, { onEvent: notify, poll: notify });
+
+    this.api.reachability.subscribe(() => this.api.isReachable && live.wake());
+    store.watchOutbox?.(() => {
+      for (const team of this.teams.values()) team.reloadOutbox().catch(() => {});
+    });
+  }
+
+  get userId(): string {
+    return this.surroundings.userId;
+  }
+
+  /** Sends what an earlier run left in the outbox, also for teams that the user does not open. */
+  async resume(): Promise<void> {
+    for (const entry of await this.options.store.readOutbox()) this.team(entry.teamId);
+  }
+
+  team(teamId: string): TeamSync {
+    const team = this.teams.get(teamId) ?? new TeamSync(teamId, this.surroundings);
+    this.teams.set(teamId, team);
+
+    return team;
+  }
+
+  /** Starts afresh with a team that the user was shut out of and has now joined. */
+  rejoin(teamId: string): void {
+    if (this.teams.get(teamId)?.status !== 'removed') return;
+
+    this.teams.get(teamId)?.stop();
+    this.teams.delete(teamId);
+  }
+
+  async unsentCount(): Promise<number> {
+    return (await this.options.store.readOutbox()).length;
+  }
+
+  /** Tries now whatever was waiting for a better moment. */
+  wake(): void {
+    this.surroundings.live.wake();
+    for (const team of this.teams.values()) team.wake();
+  }
+
+  /** With `eraseRows`, as on signing out, only the unsent commands stay on the device. */
+  async close({ eraseRows = false } = {}): Promise<void> {
+    const { session, store } = this.options;
+
+    session.close();
+    this.stopFollowingInbox();
+    for (const team of this.teams.values()) team.stop();
+    this.surroundings.live.close();
+
+    if (eraseRows) await store.eraseRows();
+    await store.close();
+  }
+}
