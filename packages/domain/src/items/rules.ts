@@ -19,6 +19,9 @@ export const isOverdue = (item: Pick<Item, 'state' | 'dueDate'>, today: Day): bo
 
 export const isDueBy = (item: Item, day: Day): boolean => item.dueDate !== null && item.dueDate <= day;
 
+export const isOnToday = (item: Item, today: Day): boolean =>
+  isOpen(item) && (item.todayFlag || isDueBy(item, today));
+
 type Completed = Pick<Item, 'id' | 'completedAt'>;
 
 export const byLatestCompletion = (a: Completed, b: Completed): number =>
@@ -26,7 +29,7 @@ export const byLatestCompletion = (a: Completed, b: Completed): number =>
 
 /** Splits one person's items into the three sections of Today. */
 export function planToday(items: readonly Item[], today: Day, timezone: string) {
-  const onToday = items.filter((item) => isOpen(item) && (item.todayFlag || isDueBy(item, today)));
+  const onToday = items.filter((item) => isOnToday(item, today));
 
   return {
     overdue: onToday

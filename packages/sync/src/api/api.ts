@@ -1,5 +1,6 @@
 import { ClientError, GraphQLClient } from 'graphql-request';
 import { Observable } from '../observable';
+import { mutationFor } from './documents';
 import { failureFrom, hasCode, Unreachable, withTimeout } from './failures';
 import type { Session } from './session';
 
@@ -29,6 +30,11 @@ export class Api {
       this.setReachable(!(error instanceof Unreachable));
       throw error;
     }
+  }
+
+  /** For what needs the server now, and so does not go through the outbox. */
+  async mutate(name: string, input: object): Promise<{ id: string }> {
+    return (await this.request<{ result: { id: string } }>(mutationFor(name), { input })).result;
   }
 
   private async send<Data>(query: string, variables: object): Promise<Data> {

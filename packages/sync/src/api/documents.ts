@@ -45,7 +45,7 @@ export const TEAM_FEED = `subscription ($teamId: ID!) { teamFeed(teamId: $teamId
 export const INBOX_CHANGED = 'subscription { inboxChanged }';
 
 export const mutationFor = (name: string): string =>
-  `mutation ($input: ${name.charAt(0).toUpperCase()}${name.slice(1)}Input!) { ${name}(input: $input) { id } }`;
+  `mutation ($input: ${name.charAt(0).toUpperCase()}${name.slice(1)}Input!) { result: ${name}(input: $input) { id } }`;
 
 export const versionsOf = (rows: RowSet): RowVersion[] =>
   entityNames.flatMap((entity) =>

@@ -125,10 +125,15 @@ export class TeamSync {
     });
   }
 
+  /** Runs a query that takes `$teamId`. */
+  read<Data>(query: string, variables: object = {}): Promise<Data> {
+    return this.surroundings.api.request<Data>(query, { teamId: this.teamId, ...variables });
+  }
+
   /** Runs a query and takes the rows of its answer into the replica, where the feed keeps them fresh. */
   async fetchRows<Data>(query: string, variables: object, rowsOf: (data: Data) => RowSet): Promise<Data> {
     const { generation } = this.state;
-    const data = await this.surroundings.api.request<Data>(query, { teamId: this.teamId, ...variables });
+    const data = await this.read<Data>(query, variables);
     if (generation !== this.state.generation) return this.fetchRows(query, variables, rowsOf);
 
     this.state.takeIn({ rows: versionsOf(rowsOf(data)) });
