@@ -2,6 +2,7 @@ import { type RefObject, useLayoutEffect } from 'react';
 import type { TextInput } from 'react-native';
 
 export function useAutoGrow(input: RefObject<TextInput | null>, text: string | undefined): void {
+  // biome-ignore lint/correctness/useExhaustiveDependencies: the field's height depends on its text.
   useLayoutEffect(() => {
     const field: unknown = input.current;
     if (!(field instanceof HTMLTextAreaElement)) return;

@@ -65,7 +65,7 @@ export function DragList<Entry>(props: DragListProps<Entry>) {
 function Cell({ index, children }: { index: number; children: ReactNode }) {
   const cell = useRef<HTMLDivElement>(null);
 
-  // A row moved with the keyboard stays in view.
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a row moved with the keyboard stays in view.
   useEffect(() => {
     if (cell.current?.querySelector('[aria-keyshortcuts]:focus-visible'))
       cell.current.scrollIntoView({ block: 'nearest' });

@@ -12,6 +12,7 @@ type InlineTextProps = Pick<InputProps, 'placeholder' | 'autoFocus' | 'readOnly'
   validate?: (text: string) => string | undefined;
   /** Called when the user leaves the field and nothing is wrong, changed or not. */
   onDone?: () => void;
+  onFocus?: () => void;
   /** Enter starts a new line instead of saving. */
   multiline?: boolean;
   variant?: 'title' | 'heading' | 'body';
@@ -29,6 +30,7 @@ export function InlineText(props: InlineTextProps) {
     onSave,
     validate,
     onDone,
+    onFocus,
     multiline,
     variant = 'body',
     tone = 'text',
@@ -112,7 +114,10 @@ export function InlineText(props: InlineTextProps) {
           onChangeText={edit}
           onSubmit={multiline ? undefined : save}
           enterKeyHint={multiline ? undefined : 'done'}
-          onFocus={() => setFocused(true)}
+          onFocus={() => {
+            setFocused(true);
+            onFocus?.();
+          }}
           onBlur={() => {
             setFocused(false);
             if (save()) onDone?.();

@@ -58,7 +58,12 @@ function BackLink({ label, onPress }: Action) {
   const styles = useStyles();
 
   return (
-    <Touchable role="link" aria-label={`Back to ${label}`} onPress={onPress} style={styles.back}>
+    <Touchable
+      role="link"
+      aria-label={label === 'Back' ? label : `Back to ${label}`}
+      onPress={onPress}
+      style={styles.back}
+    >
       <Icon name="chevron-left" size={22} />
       <Text tone="muted" weight="medium" numberOfLines={1} style={styles.backLabel}>
         {label}

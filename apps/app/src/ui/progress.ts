@@ -1,3 +1,5 @@
+import { wholePercent } from '@teamgoals/domain';
+
 export const clampPercent = (percent: number): number => Math.min(100, Math.max(0, percent || 0));
 
 export const progressRoleProps = (label: string, percent: number) =>
@@ -9,6 +11,3 @@ export const progressRoleProps = (label: string, percent: number) =>
     'aria-valuemax': 100,
     'aria-valuenow': wholePercent(percent),
   }) as const;
-
-/** Rounds down, so that only a finished thing shows 100%. */
-export const wholePercent = (percent: number): number => Math.floor(clampPercent(percent));

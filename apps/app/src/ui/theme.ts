@@ -95,6 +95,7 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 ): () => Styles {
   const sheets = new WeakMap<Theme, Styles>();
 
+  // biome-ignore lint/correctness/noComponentHookFactories: it is called once for each module, never in a render.
   return function useStyles() {
     const theme = useTheme();
     const sheet = sheets.get(theme) ?? StyleSheet.create<Styles>(describe(theme));

@@ -1,0 +1,104 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Observable, type SignedIn } from '@teamgoals/sync';
+import { onStoredElsewhere } from '@/platform/onStoredElsewhere';
+import { canChooseServer, defaultServerUrl } from '@/platform/serverAddress';
+import { type Account, authFor, type Connection, openConnection } from './connection';
+
+export type AccountState =
+  | { status: 'opening' }
+  | { status: 'broken' }
+  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedIn'; connection: Connection };
+
+const USER_KEY = 'userId';
+const SERVER_KEY = 'serverUrl';
+const LOGOUT_KEY = 'logoutPending';
+
+/** Who is signed in on this device. It opens from storage alone, so that the app starts offline. */
+export class AccountStore {
+  readonly changed = new Observable();
+  state: AccountState = { status: 'opening' };
+  serverUrl = defaultServerUrl();
+  /** The last user left by choice, so the next one does not return to the same screen. */
+  hasSignedOut = false;
+
+  start(): () => void {
+    void this.restore();
+    const stopWatching = onStoredElsewhere(USER_KEY, () => this.restore());
+
+    return () => {
+      stopWatching();
+      void this.leave({ status: 'opening' }, { erase: false });
+    };
+  }
+
+  async restore(): Promise<void> {
+    try {
+      await this.leave({ status: 'opening' }, { erase: false });
+
+      const userId = await AsyncStorage.getItem(USER_KEY);
+      if (canChooseServer) this.serverUrl = (await AsyncStorage.getItem(SERVER_KEY)) ?? this.serverUrl;
+      if (userId) return await this.open({ serverUrl: this.serverUrl, userId });
+
+      if (await AsyncStorage.getItem(LOGOUT_KEY)) await this.logOut();
+      this.set({ status: 'signedOut', hasExpired: false });
+    } catch {
+      this.set({ status: 'broken' });
+    }
+  }
+
+  async signIn({ userId, accessToken }: SignedIn): Promise<void> {
+    await AsyncStorage.multiSet([
+      [SERVER_KEY, this.serverUrl],
+      [USER_KEY, userId],
+    ]);
+    await AsyncStorage.removeItem(LOGOUT_KEY);
+    await this.open({ serverUrl: this.serverUrl, userId }, accessToken).catch(() =>
+      this.set({ status: 'broken' }),
+    );
+  }
+
+  /** Erases the cached rows. Unsent edits stay, for when their author signs in again. */
+  async signOut(): Promise<void> {
+    this.hasSignedOut = true;
+    await AsyncStorage.setItem(LOGOUT_KEY, 'true');
+    await this.logOut();
+    await this.forgetUser({ hasExpired: false });
+  }
+
+  private async open(account: Account, accessToken?: string): Promise<void> {
+    const connection = await openConnection(account, accessToken);
+
+    this.hasSignedOut = false;
+    connection.session.ended.subscribe(() => this.forgetUser({ hasExpired: true }));
+    this.set({ status: 'signedIn', connection });
+  }
+
+  /** Offline, a browser keeps its cookie, so the next start tries again. */
+  private async logOut(): Promise<void> {
+    await authFor(this.serverUrl)
+      .logOut()
+      .then(() => AsyncStorage.removeItem(LOGOUT_KEY))
+      .catch(() => {});
+  }
+
+  private async forgetUser({ hasExpired }: { hasExpired: boolean }): Promise<void> {
+    const userId = this.state.status === 'signedIn' && this.state.connection.account.userId;
+    await this.leave({ status: 'signedOut', hasExpired }, { erase: true });
+
+    // Another tab may have signed someone else in meanwhile.
+    if ((await AsyncStorage.getItem(USER_KEY)) === userId) await AsyncStorage.removeItem(USER_KEY);
+  }
+
+  private async leave(next: AccountState, options: { erase: boolean }): Promise<void> {
+    const previous = this.state;
+
+    this.set(next);
+    if (previous.status === 'signedIn') await previous.connection.close(options);
+  }
+
+  private set(state: AccountState): void {
+    this.state = state;
+    this.changed.notify();
+  }
+}

@@ -1,0 +1,89 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { DAY_IN_MILLISECONDS, derivedId } from '@teamgoals/domain';
+import { Auth, isFinal, Session, SyncClient } from '@teamgoals/sync';
+import { openDeviceStore } from '@/platform/deviceStore';
+import { newId } from '@/platform/newId';
+import { onWake } from '@/platform/onWake';
+import { tokenVault } from '@/platform/tokenVault';
+
+export interface Account {
+  serverUrl: string;
+  userId: string;
+}
+
+/** All that the app holds open for one user of one server. */
+export interface Connection {
+  account: Account;
+  session: Session;
+  client: SyncClient;
+  /** Only what the server can give again: totals, reports, alerts and the bounds of pages. */
+  queries: QueryClient;
+  close(options?: { erase: boolean }): Promise<void>;
+}
+
+const KEEP_READS_MILLISECONDS = 21 * DAY_IN_MILLISECONDS;
+const RETRY_MILLISECONDS = 5000;
+
+export const authFor = (serverUrl: string): Auth => new Auth(serverUrl, tokenVault);
+
+export async function openConnection(account: Account, accessToken?: string): Promise<Connection> {
+  const name = `teamgoals-${derivedId(account.serverUrl, account.userId)}`;
+  const session = new Session(authFor(account.serverUrl), account.userId, accessToken);
+  const client = new SyncClient({ session, store: await openDeviceStore(name), newId });
+
+  const queries = createQueryClient();
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: name,
+    retry: removeOldestQuery,
+  });
+  const [stopPersisting, restored] = persistQueryClient({
+    queryClient: queries,
+    persister,
+    maxAge: KEEP_READS_MILLISECONDS,
+    // By default a read would be dropped when a later attempt to refresh it fails.
+    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  });
+
+  // What could not be restored is fetched again.
+  await Promise.all([restored.catch(() => {}), client.resume()]);
+
+  const stopWaking = onWake(() => client.wake());
+  client.api.reachability.subscribe(
+    () => client.api.isReachable && queries.invalidateQueries({ predicate: ({ state }) => !!state.error }),
+  );
+
+  return {
+    account,
+    session,
+    client,
+    queries,
+    async close({ erase } = { erase: false }) {
+      stopWaking();
+      // Emptied while it is still persisted, so that a write that is waiting has nothing in it.
+      if (erase) queries.clear();
+      stopPersisting();
+      queries.clear();
+
+      await client.close({ eraseRows: erase });
+      if (erase) await persister.removeClient();
+    },
+  };
+}
+
+const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: KEEP_READS_MILLISECONDS,
+        // A server on the team's own network can be in reach of a device that the system calls offline.
+        networkMode: 'always',
+        retry: false,
+        refetchInterval: ({ state }) => (state.error && !isFinal(state.error) ? RETRY_MILLISECONDS : false),
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });

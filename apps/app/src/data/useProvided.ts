@@ -1,0 +1,8 @@
+import { type Context, useContext } from 'react';
+
+export function useProvided<Value>(context: Context<Value | undefined>): Value {
+  const value = useContext(context);
+  if (value === undefined) throw new Error('A component stands outside the provider that it needs');
+
+  return value;
+}

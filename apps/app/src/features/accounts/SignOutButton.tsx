@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useAccountStore, useConnection } from '@/data/account';
+import { Button } from '@/ui/Button';
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { plural } from '@/ui/plural';
+
+export function SignOutButton({ variant }: { variant?: 'ghost' }) {
+  const store = useAccountStore();
+  const { client } = useConnection();
+  const [unsentCount, setUnsentCount] = useState(0);
+  const [isBusy, setBusy] = useState(false);
+
+  function signOut() {
+    setBusy(true);
+    void store.signOut();
+  }
+
+  async function signOutOrWarn() {
+    const count = await client.unsentCount();
+    if (count === 0) signOut();
+    else setUnsentCount(count);
+  }
+
+  return (
+    <>
+      <Button label="Sign out" icon="log-out" variant={variant} busy={isBusy} onPress={signOutOrWarn} />
+      <ConfirmDialog
+        open={unsentCount > 0}
+        title={`${plural(unsentCount, 'change')} not synced yet`}
+        message="They stay on this device, and your team will see them only after you sign in here again."
+        confirmLabel="Sign out anyway"
+        busy={isBusy}
+        onConfirm={signOut}
+        onClose={() => setUnsentCount(0)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { Redirect, Slot, Stack, useUnstableGlobalHref } from 'expo-router';
+import { useEffect } from 'react';
+import { ConnectionProvider, useAccountState, useAccountStore } from '@/data/account';
+import { createRefresher } from '@/data/refreshing';
+import { ErrorState } from '@/ui/ErrorState';
+import { Screen } from '@/ui/Screen';
+import { useTheme } from '@/ui/theme';
+
+// The address that was asked for before signing in, to go on to afterwards.
+const wanted = { href: '/' };
+
+export function SignedInLayout() {
+  const state = useAccountState();
+  const connection = state.status === 'signedIn' ? state.connection : undefined;
+
+  useEffect(() => {
+    if (!connection) return;
+
+    const refresh = createRefresher(connection.queries, []);
+    wanted.href = '/';
+
+    return connection.client.inboxChanged.subscribe(() => refresh(['inbox']));
+  }, [connection]);
+
+  if (state.status === 'signedOut') return <ToSignIn />;
+  if (!connection) return <Unopened />;
+
+  return (
+    <ConnectionProvider connection={connection}>
+      <Slot />
+    </ConnectionProvider>
+  );
+}
+
+function ToSignIn() {
+  const href = useUnstableGlobalHref();
+  const { hasSignedOut } = useAccountStore();
+
+  useEffect(() => {
+    if (!hasSignedOut && href.startsWith('/t/')) wanted.href = href;
+  }, [href, hasSignedOut]);
+
+  return <Redirect href="/sign-in" />;
+}
+
+export function SignedOutLayout() {
+  const state = useAccountState();
+  const { ground } = useTheme();
+
+  if (state.status === 'signedIn') return <Redirect href={wanted.href} />;
+  if (state.status !== 'signedOut') return <Unopened />;
+
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />;
+}
+
+function Unopened() {
+  const store = useAccountStore();
+  const { status } = useAccountState();
+
+  return (
+    <Screen title="Opening">
+      {status === 'broken' && (
+        <ErrorState
+          message="Team Goals can't use this device's storage, where it keeps your edits safe. Free some space, or allow this site to store data."
+          onRetry={() => store.restore()}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { byCreation, isActive } from '@teamgoals/domain';
+import { useRows } from '@/data/team';
+import { ColorDot } from '@/ui/ColorDot';
+import { OptionPicker } from '@/ui/OptionPicker';
+
+type GoalPickerProps = {
+  goalId: string | null;
+  onPick: (goalId: string | null) => void;
+  onClose: () => void;
+};
+
+export function GoalPicker({ goalId, onPick, onClose }: GoalPickerProps) {
+  const goals = useRows('goal')
+    .filter((goal) => isActive(goal) || goal.id === goalId)
+    .sort(byCreation)
+    .map(({ id, title }) => ({ value: id, label: title, leading: <ColorDot id={id} /> }));
+
+  return (
+    <OptionPicker<string | null>
+      open
+      title="Goal"
+      options={[...goals, { value: null, label: 'Unaligned' }]}
+      value={goalId}
+      onPick={onPick}
+      onClose={onClose}
+    />
+  );
+}

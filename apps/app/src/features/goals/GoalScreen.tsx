@@ -1,0 +1,170 @@
+import {
+  canCheckIn,
+  type Goal,
+  isActive,
+  isManager,
+  type Objective,
+  timeGone,
+  wholePercent,
+} from '@teamgoals/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useIsWaiting, useRow, useTeam } from '@/data/team';
+import { Button } from '@/ui/Button';
+import { shortDayLabel } from '@/ui/dayLabels';
+import { ElementList } from '@/ui/ElementList';
+import { EmptyState } from '@/ui/EmptyState';
+import { Markdown } from '@/ui/Markdown';
+import { Note } from '@/ui/Note';
+import { OptionPicker } from '@/ui/OptionPicker';
+import { Pill } from '@/ui/Pill';
+import { ProgressRing } from '@/ui/ProgressRing';
+import { flex, Row } from '@/ui/Row';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Text } from '@/ui/Text';
+import { goalColor, useTheme } from '@/ui/theme';
+import { itemRows } from '../items/ItemRow';
+import { ItemsScreen } from '../items/ItemsScreen';
+import { QuickAddBar } from '../items/QuickAdd';
+import { useOpenThenDone } from '../items/usePagedItems';
+import { ListEnd } from '../shell/ListEnd';
+import { TeamScreen } from '../shell/TeamScreen';
+import { useNavigate } from '../shell/useNavigate';
+import { usePerson } from '../teams/useMembers';
+import { GoalMenu } from './GoalMenu';
+import { stageOf } from './goalLabels';
+import { ObjectiveDialogs, Objectives, type ObjectiveTask } from './Objectives';
+import { totalsLabel, useGoalProgress } from './useGoalProgress';
+
+export function GoalScreen() {
+  const { goalId } = useLocalSearchParams<{ goalId: string }>();
+  const { upTo } = useNavigate();
+  const goal = useRow('goal', goalId);
+  if (goal) return <GoalDetail key={goalId} goal={goal} />;
+
+  return (
+    <TeamScreen title="Goal">
+      <ScreenHeader back={upTo('Goals', 'goals')} />
+      <EmptyState icon="target" tone="muted" text="This goal no longer exists." />
+    </TeamScreen>
+  );
+}
+
+function GoalDetail({ goal }: { goal: Goal }) {
+  const { me } = useTeam();
+  const { upTo } = useNavigate();
+  const { objectives, progress, totals } = useGoalProgress(goal);
+  const { open, done, paging } = useOpenThenDone('goalId', goal.id);
+  const isUpdating = useIsWaiting();
+  const [task, setTask] = useState<ObjectiveTask>();
+  const back = upTo('Goals', 'goals');
+
+  const actions = (
+    <>
+      <CheckInButton
+        objectives={objectives}
+        onPick={(objectiveId) => setTask({ kind: 'checkIn', objectiveId })}
+      />
+      {isManager(me) && <GoalMenu goal={goal} onDeleted={back.onPress} />}
+    </>
+  );
+
+  return (
+    <ItemsScreen title={goal.title} adds={{ goalId: goal.id }}>
+      <ElementList
+        header={
+          <>
+            <ScreenHeader back={back} actions={actions} title={<Title goal={goal} progress={progress} />} />
+            <About goal={goal} />
+            <Objectives goal={goal} objectives={objectives} onTask={setTask} />
+            <SectionHeader title={totalsLabel(totals, isUpdating)} />
+            <QuickAddBar />
+          </>
+        }
+        elements={itemRows([...open, ...done], { hideGoal: true, showAssignee: true })}
+        onEndReached={paging.loadMore}
+        footer={
+          <ListEnd
+            paging={paging}
+            isEmpty={open.length + done.length === 0}
+            empty={<Note text="Add the work that moves this goal." />}
+          />
+        }
+      />
+      {task && <ObjectiveDialogs goal={goal} task={task} onTask={setTask} />}
+    </ItemsScreen>
+  );
+}
+
+function Title({ goal, progress }: { goal: Goal; progress: number }) {
+  const { today } = useTeam();
+  const theme = useTheme();
+
+  return (
+    <Row gap={14}>
+      <ProgressRing label="Goal progress" value={progress} color={goalColor(theme, goal.id)} />
+      <View style={[flex.fill, { gap: 4 }]}>
+        <Text role="heading" aria-level={1} variant="heading">
+          {goal.title}
+        </Text>
+        <Row wrap>
+          <Pill {...stageOf(goal, today)} />
+          {isActive(goal) && (
+            <Text
+              variant="small"
+              tone="muted"
+            >{`${wholePercent(timeGone(goal, today))}% of the time gone`}</Text>
+          )}
+        </Row>
+      </View>
+    </Row>
+  );
+}
+
+function About({ goal }: { goal: Goal }) {
+  const { today } = useTeam();
+  const { textGutter } = useTheme();
+  const owner = usePerson(goal.ownerId);
+
+  return (
+    <View style={{ gap: 6, paddingHorizontal: textGutter, paddingTop: 4 }}>
+      {!!goal.description && <Markdown text={goal.description} />}
+      <Text variant="small" tone="muted">
+        {`${shortDayLabel(goal.startDate, today)} – ${shortDayLabel(goal.endDate, today)} · Owned by ${owner.name}`}
+      </Text>
+    </View>
+  );
+}
+
+function CheckInButton({
+  objectives,
+  onPick,
+}: {
+  objectives: Objective[];
+  onPick: (objectiveId: string) => void;
+}) {
+  const { me } = useTeam();
+  const [isPicking, setPicking] = useState(false);
+  const mine = objectives.filter((objective) => canCheckIn(me, objective));
+  const [first] = mine;
+  if (!first) return null;
+
+  return (
+    <>
+      <Button
+        label="Check in"
+        variant="primary"
+        onPress={() => (mine.length === 1 ? onPick(first.id) : setPicking(true))}
+      />
+      <OptionPicker
+        open={isPicking}
+        title="Check in on"
+        options={mine.map(({ id, title }) => ({ value: id, label: title }))}
+        onPick={onPick}
+        onClose={() => setPicking(false)}
+      />
+    </>
+  );
+}

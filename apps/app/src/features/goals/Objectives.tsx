@@ -1,0 +1,121 @@
+import { canCheckIn, type Goal, isManager, type Objective, objectiveProgress } from '@teamgoals/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsWaiting, useRow, useTeam } from '@/data/team';
+import { Button } from '@/ui/Button';
+import { placeIn } from '@/ui/ElementList';
+import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+import { Note } from '@/ui/Note';
+import { flex, Row } from '@/ui/Row';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Text } from '@/ui/Text';
+import { PersonAvatar } from '../teams/PersonAvatar';
+import { CheckInDialog } from './CheckInDialog';
+import { CheckInHistory } from './CheckInHistory';
+import { GoalBar } from './GoalBar';
+import { valueLabel } from './numbers';
+import { ObjectiveDialog } from './ObjectiveDialog';
+
+export type ObjectiveTask = { kind: 'add' | 'history' } | { kind: 'edit' | 'checkIn'; objectiveId: string };
+
+type ObjectivesProps = { goal: Goal; objectives: Objective[]; onTask: (task: ObjectiveTask) => void };
+
+export function Objectives({ goal, objectives, onTask }: ObjectivesProps) {
+  const { me } = useTeam();
+
+  return (
+    <>
+      <SectionHeader
+        title="Objectives"
+        trailing={
+          <Row gap={0} style={styles.actions}>
+            {objectives.length > 0 && (
+              <Button label="History" variant="ghost" onPress={() => onTask({ kind: 'history' })} />
+            )}
+            {isManager(me) && (
+              <Button
+                label="Add"
+                aria-label="New objective"
+                icon="plus"
+                variant="ghost"
+                onPress={() => onTask({ kind: 'add' })}
+              />
+            )}
+          </Row>
+        }
+      />
+      {objectives.length === 0 && (
+        <Note text="With no objectives, progress is the share of its items that are done." />
+      )}
+      {objectives.map((objective, index) => (
+        <ListRow
+          key={objective.id}
+          {...placeIn(objectives, index)}
+          onPress={
+            canCheckIn(me, objective)
+              ? () => onTask({ kind: 'checkIn', objectiveId: objective.id })
+              : undefined
+          }
+        >
+          <ObjectiveSummary goal={goal} objective={objective} />
+        </ListRow>
+      ))}
+    </>
+  );
+}
+
+function ObjectiveSummary({ goal, objective }: { goal: Goal; objective: Objective }) {
+  const isWaiting = useIsWaiting(objective.id);
+  const { title, currentValue, startValue, targetValue, unit } = objective;
+
+  return (
+    <View style={styles.summary}>
+      <Row wrap>
+        <Text numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {isWaiting && <Icon name="cloud-upload" size={18} tone="muted" label="Waiting to sync" />}
+        <Text weight="bold">{valueLabel(currentValue, unit)}</Text>
+        <Text variant="small" tone="muted">{`${valueLabel(startValue)} → ${valueLabel(targetValue)}`}</Text>
+      </Row>
+      <Row gap={10}>
+        <GoalBar goal={goal} label={title} progress={objectiveProgress(objective)} style={flex.fill} />
+        <PersonAvatar userId={objective.ownerId} size={22} />
+      </Row>
+    </View>
+  );
+}
+
+type ObjectiveDialogsProps = {
+  goal: Goal;
+  task: ObjectiveTask;
+  onTask: (task: ObjectiveTask | undefined) => void;
+};
+
+export function ObjectiveDialogs({ goal, task, onTask }: ObjectiveDialogsProps) {
+  const { me } = useTeam();
+  const live = useRow('objective', 'objectiveId' in task ? task.objectiveId : undefined);
+  // If someone deletes it meanwhile, the form stays with its text and says so on saving.
+  const [opened] = useState(live);
+  const objective = live ?? opened;
+  const onClose = () => onTask(undefined);
+
+  if (task.kind === 'history') return <CheckInHistory goalId={goal.id} onClose={onClose} />;
+  if (task.kind !== 'checkIn' || !objective)
+    return <ObjectiveDialog goal={goal} objective={objective} onClose={onClose} />;
+
+  return (
+    <CheckInDialog
+      objective={objective}
+      onEdit={isManager(me) ? () => onTask({ ...task, kind: 'edit' }) : undefined}
+      onClose={onClose}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginVertical: -12, marginRight: -10 },
+  summary: { flexGrow: 1, flexShrink: 1, gap: 4, paddingVertical: 2 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

@@ -1,0 +1,26 @@
+import { type fields, readNumber } from '@teamgoals/domain';
+import { Platform } from 'react-native';
+import * as z from 'zod';
+
+const shown = new Intl.NumberFormat(undefined, { maximumFractionDigits: 4 });
+const ownMark = shown.format(1.5).includes(',') ? ',' : '.';
+
+/** "1,250", "76%", "6 h". */
+export const valueLabel = (value: number, unit?: string | null): string =>
+  `${shown.format(value)}${!unit ? '' : unit === '%' ? unit : ` ${unit}`}`;
+
+/** As a field's text, which reads back as the same number. */
+export const typedValue = (value: number): string =>
+  value.toLocaleString('en-US', { useGrouping: false, maximumFractionDigits: 20 }).replace('.', ownMark);
+
+export const parseTyped = (text: string): number => readNumber(text, ownMark);
+
+export const typedNumber = (rule: ReturnType<typeof fields.decimal>) =>
+  z.string().transform(parseTyped).pipe(rule);
+
+/** The decimal pad of an iPhone, in the app and in its browser, has no minus sign. */
+export const numberKeypad = {
+  keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const),
+  autoComplete: 'off',
+  selectTextOnFocus: true,
+} as const;

@@ -1,0 +1,147 @@
+import { canChangeItem, canDeleteItem, type Item, isOpen, itemDetails } from '@teamgoals/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { messageOf, validateWith } from '@/data/messageOf';
+import { useIsWaiting, useTeam } from '@/data/team';
+import { useAct } from '@/data/useAct';
+import type { Action } from '@/ui/action';
+import { Button } from '@/ui/Button';
+import { CheckCircle } from '@/ui/CheckCircle';
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { ElementList } from '@/ui/ElementList';
+import { EmptyState } from '@/ui/EmptyState';
+import { ErrorState } from '@/ui/ErrorState';
+import { IconButton } from '@/ui/IconButton';
+import { InlineText } from '@/ui/InlineText';
+import { LoadingState } from '@/ui/LoadingState';
+import { Pill } from '@/ui/Pill';
+import { flex, Row } from '@/ui/Row';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { makeStyles } from '@/ui/theme';
+import { Checklist } from '../checklists/Checklist';
+import { ItemNotes } from './ItemNotes';
+import { ItemProperties } from './ItemProperties';
+import { checkStates, seen, useCompletion } from './useCompletion';
+import { useHistory } from './useHistory';
+import { useItem } from './useItem';
+
+type ItemDetailProps = { itemId: string; close: Action; isPane?: boolean };
+
+export function ItemDetail({ itemId, close, isPane }: ItemDetailProps) {
+  const styles = useStyles();
+  const { item, isGone, error, retry } = useItem(itemId);
+  const history = useHistory(itemId);
+
+  const remove = item && <DeleteButton item={item} onDeleted={close.onPress} />;
+  const top = isPane ? (
+    <Row gap={0} style={styles.paneTop}>
+      {remove}
+      <IconButton icon="x" label="Close item" tone="muted" onPress={close.onPress} />
+    </Row>
+  ) : (
+    <ScreenHeader back={close} actions={remove} />
+  );
+
+  return (
+    <>
+      {top}
+      {item && (
+        <ElementList
+          header={<Body item={item} />}
+          elements={history.elements}
+          onEndReached={history.loadMore}
+        />
+      )}
+      {!item && isGone && <EmptyState icon="trash" tone="muted" text="This item no longer exists." />}
+      {!item &&
+        !isGone &&
+        (error ? <ErrorState message={messageOf(error)} onRetry={retry} /> : <LoadingState />)}
+    </>
+  );
+}
+
+function Body({ item }: { item: Item }) {
+  const styles = useStyles();
+  const { me } = useTeam();
+  const act = useAct();
+  const { toggle, reopen } = useCompletion();
+  const isWaiting = useIsWaiting(item.id);
+  const canChange = canChangeItem(me, item);
+
+  return (
+    <View style={styles.body}>
+      <Row gap={12} style={styles.titleLine}>
+        <CheckCircle
+          state={checkStates[item.state]}
+          label="Done"
+          onPress={canChange ? () => toggle(item) : undefined}
+        />
+        <View style={flex.fill}>
+          <InlineText
+            label="Title"
+            variant="heading"
+            readOnly={!canChange}
+            value={item.title}
+            validate={validateWith(itemDetails.shape.title)}
+            onSave={(title) => act('updateItem', { ...seen(item), title })}
+          />
+        </View>
+      </Row>
+
+      <Row wrap>
+        {canChange && isOpen(item) && (
+          <Button label="Mark done" icon="check" variant="primary" onPress={() => toggle(item)} />
+        )}
+        {canChange && item.state === 'open' && (
+          <Button label="Start" icon="play" onPress={() => act('startItem', seen(item))} />
+        )}
+        {canChange && item.state !== 'open' && (
+          <Button label={isOpen(item) ? 'Stop' : 'Reopen'} icon="rotate-ccw" onPress={() => reopen(item)} />
+        )}
+        {item.state !== 'open' && (
+          <Pill label={isOpen(item) ? 'In progress' : 'Done'} tone={isOpen(item) ? 'accent' : 'good'} />
+        )}
+        {isWaiting && <Pill label="Waiting to sync" />}
+      </Row>
+
+      <ItemProperties item={item} canChange={canChange} />
+      <View style={styles.rule} />
+      <ItemNotes item={item} canChange={canChange} />
+      <Checklist item={item} canChange={canChange} />
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+function DeleteButton({ item, onDeleted }: { item: Item; onDeleted: () => void }) {
+  const { me, sync } = useTeam();
+  const act = useAct();
+  const [isAsking, setAsking] = useState(false);
+  if (!canDeleteItem(me, item, sync.state.replica.rows)) return null;
+
+  async function remove() {
+    setAsking(false);
+    if (await act('deleteItem', { itemId: item.id })) onDeleted();
+  }
+
+  return (
+    <>
+      <IconButton icon="trash" label="Delete item" tone="muted" onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        open={isAsking}
+        title="Delete this item?"
+        message={`"${item.title}" and its checklist will be gone for everyone. This can't be undone.`}
+        confirmLabel="Delete"
+        onConfirm={remove}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, textGutter }) => ({
+  paneTop: { justifyContent: 'flex-end', paddingHorizontal: 10, paddingTop: 8 },
+  body: { gap: 12, paddingHorizontal: textGutter, paddingTop: 2, paddingBottom: 8 },
+  titleLine: { alignItems: 'flex-start' },
+  rule: { height: 1, backgroundColor: colors.line },
+}));

@@ -1,0 +1,69 @@
+import { type CommandInput, type Item, isOpen, isOverdue } from '@teamgoals/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useRow, useRows, useTeam } from '@/data/team';
+import { useAct } from '@/data/useAct';
+import { ColorDot } from '@/ui/ColorDot';
+import { Icon } from '@/ui/Icon';
+import { Property } from '@/ui/Property';
+import { DayProperty } from '../calendar/DayPicker';
+import { GoalPicker } from '../goals/GoalPicker';
+import { PersonProperty } from '../teams/PersonProperty';
+import { seen } from './useCompletion';
+
+export function ItemProperties({ item, canChange }: { item: Item; canChange: boolean }) {
+  const { me, today } = useTeam();
+  const act = useAct();
+  const goal = useRow('goal', item.goalId);
+  const subscribers = useRows('subscriber').filter((subscriber) => subscriber.itemId === item.id);
+  const [isPickingGoal, setPickingGoal] = useState(false);
+
+  const update = (fields: Omit<CommandInput<'updateItem'>, 'itemId'>) =>
+    act('updateItem', { ...seen(item), ...fields });
+  const ifAllowed = <Handler,>(handler: Handler) => (canChange ? handler : undefined);
+
+  return (
+    <View>
+      <PersonProperty
+        label="Assignee"
+        userId={item.assigneeId}
+        onPick={ifAllowed((assigneeId: string) => act('delegateItem', { ...seen(item), assigneeId }))}
+      />
+      <DayProperty
+        label="Due"
+        value={item.dueDate}
+        tone={isOverdue(item, today) ? 'bad' : 'text'}
+        onPick={ifAllowed((dueDate: string) => update({ dueDate }))}
+        onClear={() => update({ dueDate: null })}
+      />
+      <Property
+        label="Goal"
+        value={goal?.title ?? 'Unaligned'}
+        tone={goal ? 'text' : 'muted'}
+        leading={goal && <ColorDot id={goal.id} />}
+        onPress={ifAllowed(() => setPickingGoal(true))}
+      />
+      {item.assigneeId === me.id && isOpen(item) && (
+        <Property
+          label="Today"
+          value={item.todayFlag ? 'Flagged for today' : 'Not flagged'}
+          tone={item.todayFlag ? 'accent' : 'muted'}
+          leading={<Icon name="sun" size={17} tone={item.todayFlag ? 'accent' : 'muted'} />}
+          onPress={() => update({ todayFlag: !item.todayFlag })}
+        />
+      )}
+      <PersonProperty label="Creator" userId={item.creatorId} />
+      {subscribers.map(({ id, userId }, index) => (
+        <PersonProperty key={id} label={index === 0 ? 'Subscribers' : ''} userId={userId} />
+      ))}
+
+      {isPickingGoal && (
+        <GoalPicker
+          goalId={item.goalId}
+          onPick={(goalId) => update({ goalId })}
+          onClose={() => setPickingGoal(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,133 @@
+import { canChangeItem, type Item, isDueBy, isOpen, isOverdue } from '@teamgoals/domain';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsWaiting, useRow, useTeam } from '@/data/team';
+import { CheckCircle } from '@/ui/CheckCircle';
+import { ColorDot } from '@/ui/ColorDot';
+import { relativeDayLabel } from '@/ui/dayLabels';
+import { placeIn } from '@/ui/ElementList';
+import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+import { flex, Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { useIsWide } from '@/ui/theme';
+import { PersonAvatar } from '../teams/PersonAvatar';
+import { useItemHost } from './itemHost';
+import { checkStates, useCompletion } from './useCompletion';
+
+interface ItemRowOptions {
+  /** Where a heading above already names the goal. */
+  hideGoal?: boolean;
+  showAssignee?: boolean;
+  /** On Today, where an item that is reopened stays. */
+  onToday?: boolean;
+}
+
+type ItemRowProps = ItemRowOptions & { item: Item; first: boolean; last: boolean; handle?: ReactNode };
+
+export const itemRows = (items: Item[], options: ItemRowOptions = {}): ReactElement[] =>
+  items.map((item, index) => <ItemRow key={item.id} item={item} {...placeIn(items, index)} {...options} />);
+
+export const ItemRow = memo(function ItemRow({ item, first, last, handle, ...options }: ItemRowProps) {
+  const { me, today } = useTeam();
+  const { selectedId, open, pickDueDate } = useItemHost();
+  const { toggle } = useCompletion();
+  const isWide = useIsWide();
+  const isWaiting = useIsWaiting(item.id);
+  const canChange = canChangeItem(me, item);
+
+  const staysOnToday = (options.onToday && !isDueBy(item, today)) || undefined;
+  const dueDate = { icon: 'calendar', label: 'Due date', onSwipe: () => pickDueDate(item) } as const;
+
+  return (
+    <ListRow
+      testID={`item ${item.title}`}
+      first={first}
+      last={last}
+      selected={item.id === selectedId}
+      swipe={canChange && isOpen(item) ? { left: dueDate } : {}}
+      onPress={() => open(item.id)}
+      leading={
+        <CheckCircle
+          state={checkStates[item.state]}
+          label={item.title}
+          onPress={canChange ? () => toggle(item, staysOnToday) : undefined}
+        />
+      }
+      trailing={
+        (isWaiting || options.showAssignee || handle) && (
+          <>
+            {isWaiting && <Icon name="cloud-upload" size={18} tone="muted" label="Waiting to sync" />}
+            {options.showAssignee && <PersonAvatar userId={item.assigneeId} size={26} />}
+            {handle}
+          </>
+        )
+      }
+    >
+      <Text
+        tone={isOpen(item) ? 'text' : 'muted'}
+        struck={!isOpen(item)}
+        numberOfLines={isWide ? 1 : 2}
+        style={flex.shrink}
+      >
+        {item.title}
+      </Text>
+      <Details item={item} isWaiting={isWaiting} {...options} />
+    </ListRow>
+  );
+});
+
+function Details({
+  item,
+  hideGoal,
+  onToday,
+  isWaiting,
+}: ItemRowOptions & { item: Item; isWaiting: boolean }) {
+  const { today } = useTeam();
+  const isWide = useIsWide();
+  const goal = useRow('goal', hideGoal ? null : item.goalId);
+
+  const showsDue = isOpen(item) && !(onToday && item.dueDate === today);
+  const due = showsDue && item.dueDate && (
+    <Text variant="small" tone={isOverdue(item, today) ? 'bad' : 'muted'} style={flex.fixed}>
+      {relativeDayLabel(item.dueDate, today)}
+    </Text>
+  );
+  const goalLabel = goal && (
+    <Row gap={5} style={isWide ? { maxWidth: '35%', flexShrink: 3 } : flex.shrink}>
+      <ColorDot id={goal.id} />
+      <Text variant="small" tone="muted" numberOfLines={1} style={flex.shrink}>
+        {goal.title}
+      </Text>
+    </Row>
+  );
+  const notes = [
+    item.checklistTotal > 0 && `${item.checklistDone}/${item.checklistTotal}`,
+    item.needsReview && 'Needs review',
+    isWaiting && 'Waiting to sync',
+  ].filter(Boolean);
+  const remarks = notes.length > 0 && (
+    <Text variant="small" tone="muted" numberOfLines={1} style={flex.fixed}>
+      {notes.join(' · ')}
+    </Text>
+  );
+
+  if (isWide) {
+    return (
+      <>
+        {remarks}
+        <View style={flex.fill} />
+        {due}
+        {goalLabel}
+      </>
+    );
+  }
+
+  return due || goalLabel || remarks ? (
+    <Row>
+      {due}
+      {goalLabel}
+      {remarks}
+    </Row>
+  ) : null;
+}

@@ -1,0 +1,101 @@
+import type { Item } from '@teamgoals/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useTeam } from '@/data/team';
+import { useAct } from '@/data/useAct';
+import { relativeDayLabel } from '@/ui/dayLabels';
+import { flex } from '@/ui/Row';
+import { showToast } from '@/ui/Toast';
+import { makeStyles, useIsWide } from '@/ui/theme';
+import { DayPicker } from '../calendar/DayPicker';
+import { pathTo } from '../shell/paths';
+import { TeamScreen } from '../shell/TeamScreen';
+import { ItemDetail } from './ItemDetail';
+import { type ItemHost, ItemHostContext, type NewItemDefaults } from './itemHost';
+import { QuickAddProvider } from './QuickAdd';
+import { seen } from './useCompletion';
+
+type ItemsScreenProps = { title: string; adds?: NewItemDefaults | undefined; children: ReactNode };
+
+/** A screen with items on it. One opens beside the list on a wide window, and over it on a phone. */
+export function ItemsScreen({ title, adds, children }: ItemsScreenProps) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const teamId = useTeam().team.id;
+  const { item: selectedId } = useLocalSearchParams<{ item?: string }>();
+  const [redating, setRedating] = useState<Item>();
+
+  const host = useMemo(
+    (): ItemHost => ({
+      selectedId,
+      open: (itemId) =>
+        isWide ? router.setParams({ item: itemId }) : router.push(pathTo(teamId, 'items', itemId)),
+      pickDueDate: setRedating,
+    }),
+    [selectedId, isWide, teamId],
+  );
+  const close = { label: title, onPress: () => router.setParams({ item: undefined }) };
+
+  // A narrow window can be given the address of a wide one.
+  if (selectedId && !isWide) {
+    return (
+      <TeamScreen title={title}>
+        <ItemDetail key={selectedId} itemId={selectedId} close={close} />
+      </TeamScreen>
+    );
+  }
+
+  return (
+    <View style={styles.split}>
+      <View style={flex.fill}>
+        <ItemHostContext value={host}>
+          <TeamScreen title={title}>
+            <QuickAddProvider defaults={adds}>{children}</QuickAddProvider>
+          </TeamScreen>
+        </ItemHostContext>
+      </View>
+      {!!selectedId && (
+        <View role="complementary" aria-label="Item" style={styles.pane}>
+          <ItemDetail key={selectedId} itemId={selectedId} close={close} isPane />
+        </View>
+      )}
+      {redating && <Redate item={redating} onClose={() => setRedating(undefined)} />}
+    </View>
+  );
+}
+
+function Redate({ item, onClose }: { item: Item; onClose: () => void }) {
+  const { today } = useTeam();
+  const act = useAct();
+
+  async function redate(dueDate: string | null) {
+    if (!(await act('updateItem', { ...seen(item), dueDate }))) return;
+
+    const text = dueDate ? `Due ${relativeDayLabel(dueDate, today)}` : 'No due date';
+    const undo = () => act('updateItem', { itemId: item.id, dueDate: item.dueDate });
+    showToast({ text: `${text}: ${item.title}`, action: { label: 'Undo', onPress: undo } });
+  }
+
+  return (
+    <DayPicker
+      title="Due date"
+      value={item.dueDate}
+      onPick={redate}
+      onClear={() => redate(null)}
+      onClose={onClose}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  split: { flex: 1, flexDirection: 'row' },
+  pane: {
+    width: '39%',
+    minWidth: 330,
+    maxWidth: 560,
+    borderLeftWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,127 @@
+import { type ReportGoal, type ReportItem, type ReportSection, wholePercent } from '@teamgoals/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTeam } from '@/data/team';
+import { ColorDot } from '@/ui/ColorDot';
+import { shortDayLabel } from '@/ui/dayLabels';
+import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { flex, Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { goalColor, useTheme } from '@/ui/theme';
+import { valueLabel } from '../goals/numbers';
+import { useItemHost } from '../items/itemHost';
+import { PersonAvatar } from '../teams/PersonAvatar';
+
+export const goalRows = (goal: ReportGoal): ReactElement[] =>
+  sectionRows(goal.goalId, goal, <GoalSummary goal={goal} />);
+
+export const unalignedRows = (section: ReportSection): ReactElement[] =>
+  sectionRows(
+    'unaligned',
+    section,
+    <Row spread style={styles.summary}>
+      <Text role="heading" aria-level={3} weight="semibold">
+        Unaligned
+      </Text>
+      <Counts section={section} />
+    </Row>,
+  );
+
+function sectionRows(key: string, { overdue, done }: ReportSection, summary: ReactElement): ReactElement[] {
+  const items = [...overdue, ...done];
+
+  return [
+    <ListRow key={key} first last={items.length === 0}>
+      {summary}
+    </ListRow>,
+    ...items.map((item, index) => (
+      <ReportItemRow
+        key={item.id}
+        item={item}
+        isOverdue={index < overdue.length}
+        last={index === items.length - 1}
+      />
+    )),
+    <View key={`after ${key}`} style={styles.gap} />,
+  ];
+}
+
+function GoalSummary({ goal }: { goal: ReportGoal }) {
+  const theme = useTheme();
+  const [from, to] = [wholePercent(goal.progressStart), wholePercent(goal.progressEnd)];
+
+  return (
+    <View style={styles.summary}>
+      <Row gap={7}>
+        <ColorDot id={goal.goalId} />
+        <Text role="heading" aria-level={3} weight="semibold" style={flex.fill}>
+          {goal.title}
+        </Text>
+        <Text
+          variant="small"
+          weight="semibold"
+          tone={to > from ? 'good' : to < from ? 'bad' : 'muted'}
+        >{`${from}% → ${to}%`}</Text>
+      </Row>
+      <ProgressBar
+        label={goal.title}
+        value={goal.progressEnd}
+        timeGone={goal.timeGone}
+        color={goalColor(theme, goal.goalId)}
+      />
+      <View>
+        {goal.objectives.map(({ id, title, unit, valueStart, valueEnd, targetValue }) => (
+          <Row key={id} spread wrap gap={0}>
+            <Text variant="small" style={flex.shrink}>
+              {title}
+            </Text>
+            <Text variant="small" tone="muted">
+              {`${valueStart === valueEnd ? 'still' : `${valueLabel(valueStart)} →`} ${valueLabel(valueEnd, unit)} · target ${valueLabel(targetValue)}`}
+            </Text>
+          </Row>
+        ))}
+      </View>
+      <Counts section={goal} />
+    </View>
+  );
+}
+
+function Counts({ section: { done, overdue } }: { section: ReportSection }) {
+  return <Text variant="small" tone="muted">{`${done.length} done · ${overdue.length} overdue`}</Text>;
+}
+
+function ReportItemRow({ item, isOverdue, last }: { item: ReportItem; isOverdue: boolean; last: boolean }) {
+  const { today } = useTeam();
+  const { open, selectedId } = useItemHost();
+
+  return (
+    <ListRow
+      testID={`${isOverdue ? 'overdue' : 'done'} ${item.title}`}
+      last={last}
+      selected={item.id === selectedId}
+      onPress={() => open(item.id)}
+      leading={
+        isOverdue ? (
+          <Icon name="alert" size={18} tone="bad" label="Overdue" />
+        ) : (
+          <Icon name="check" size={18} tone="good" strokeWidth={2.4} label="Done" />
+        )
+      }
+      trailing={<PersonAvatar userId={item.assigneeId} size={26} />}
+    >
+      <Text numberOfLines={2} style={flex.shrink}>
+        {item.title}
+      </Text>
+      {isOverdue && !!item.dueDate && (
+        <Text variant="small" tone="bad">{`Due ${shortDayLabel(item.dueDate, today)}`}</Text>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1, gap: 8, paddingVertical: 4 },
+  gap: { height: 12 },
+});

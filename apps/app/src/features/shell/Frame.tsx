@@ -1,0 +1,77 @@
+import { Stack, usePathname } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useTeam } from '@/data/team';
+import { switchSection } from '@/platform/switchSection';
+import { flex } from '@/ui/Row';
+import { TabBar } from '@/ui/TabBar';
+import { useTheme } from '@/ui/theme';
+import { SyncStrip } from '../sync/SyncStrip';
+import { pathTo, type Section } from './paths';
+import { Sidebar } from './Sidebar';
+import { tabs } from './tabs';
+import { Upkeep } from './Upkeep';
+
+const tabRoutes = new Set(['today', 'list', 'team', 'goals/index']);
+
+/** The sidebar or the tabs, around the team's screens. */
+export function Frame() {
+  const { sync, team } = useTeam();
+  const { isWide, ground } = useTheme();
+  const section = useSection();
+  const go = (to: Section) => switchSection(pathTo(team.id, to));
+  const activeTab = section === 'reports' ? 'goals' : section;
+
+  return (
+    <View style={[flex.fill, { flexDirection: isWide ? 'row' : 'column' }]}>
+      <Upkeep />
+      {isWide && <Sidebar section={section} onGo={go} />}
+      <View role="main" style={flex.fill}>
+        <Stack
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            contentStyle: { backgroundColor: ground },
+            animation: isWide || tabRoutes.has(route.name) ? 'none' : 'default',
+          })}
+          screenLayout={({ route, children }) => <WhileNearTop routeKey={route.key}>{children}</WhileNearTop>}
+        />
+        <SyncStrip sync={sync} />
+      </View>
+      {!isWide && (
+        <TabBar
+          tabs={tabs.map((tab) => ({
+            ...tab,
+            active: tab.section === activeTab,
+            onPress: () => go(tab.section),
+          }))}
+        />
+      )}
+    </View>
+  );
+}
+
+/** An item has no section of its own, and keeps the one that it was opened from. */
+function useSection(): Section {
+  const segment = usePathname().split('/')[3];
+  const [section, setSection] = useState<Section>('today');
+  const current =
+    segment === 'members' ? 'team' : !segment || segment === 'items' ? section : (segment as Section);
+  if (current !== section) setSection(current);
+
+  return current;
+}
+
+const SCREENS_KEPT = 3;
+
+/** A browser's history grows all day, and each screen that stays mounted renders on every edit. */
+function WhileNearTop({ routeKey, children }: { routeKey: string; children: ReactNode }) {
+  const isKept = useNavigationState(({ routes }) => {
+    const position = routes.findIndex((route) => route.key === routeKey);
+    const above = position < 0 ? [] : routes.slice(position + 1);
+
+    return above.length < SCREENS_KEPT && !above.some((route) => tabRoutes.has(route.name));
+  });
+
+  return isKept ? children : null;
+}

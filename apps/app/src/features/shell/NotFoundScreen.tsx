@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+
+export function NotFoundScreen() {
+  return (
+    <Screen title="Not found">
+      <EmptyState
+        icon="search"
+        text="There is nothing at this address."
+        action={{ label: 'Go to the start', onPress: () => router.replace('/') }}
+      />
+    </Screen>
+  );
+}

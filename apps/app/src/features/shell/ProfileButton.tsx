@@ -1,0 +1,27 @@
+import { useTeam } from '@/data/team';
+import { Avatar } from '@/ui/Avatar';
+import { Touchable } from '@/ui/Touchable';
+import { radius, useTheme } from '@/ui/theme';
+import { useNavigate } from './useNavigate';
+
+export function ProfileButton() {
+  const { me } = useTeam();
+  const { open } = useNavigate();
+  const { target } = useTheme();
+
+  return (
+    <Touchable
+      aria-label="Profile and settings"
+      onPress={() => open('settings')}
+      style={{
+        width: target,
+        height: target,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.round,
+      }}
+    >
+      <Avatar id={me.id} name={me.displayName} decorative />
+    </Touchable>
+  );
+}

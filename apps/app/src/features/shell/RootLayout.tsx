@@ -1,0 +1,18 @@
+import '@/platform/strictZod';
+import { Slot } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { AccountProvider } from '@/data/account';
+import { GestureRoot } from '@/ui/GestureRoot';
+import { ToastHost } from '@/ui/Toast';
+
+export function RootLayout() {
+  return (
+    <GestureRoot>
+      <StatusBar style="auto" />
+      <AccountProvider>
+        <Slot />
+      </AccountProvider>
+      <ToastHost />
+    </GestureRoot>
+  );
+}

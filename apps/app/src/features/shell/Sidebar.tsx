@@ -1,0 +1,62 @@
+import { isOnToday, isOpen } from '@teamgoals/domain';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTeam } from '@/data/team';
+import { flex, Row } from '@/ui/Row';
+import { SidebarLink } from '@/ui/SidebarLink';
+import { makeStyles } from '@/ui/theme';
+import { useUnreadCount } from '../alerts/useAlerts';
+import { useMyItems } from '../items/useMyItems';
+import { ProfileButton } from './ProfileButton';
+import type { Section } from './paths';
+import { TeamSwitch } from './TeamSwitch';
+import { tabs } from './tabs';
+
+export function Sidebar({ section, onGo }: { section: Section; onGo: (section: Section) => void }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { today } = useTeam();
+  const items = useMyItems();
+  const unreadCount = useUnreadCount();
+
+  const counts: Partial<Record<Section, number>> = {
+    today: items.filter((item) => isOnToday(item, today)).length,
+    list: items.filter(isOpen).length,
+  };
+  const link = (to: Section) => ({ active: to === section, onPress: () => onGo(to) });
+
+  return (
+    <View
+      role="navigation"
+      style={[styles.sidebar, { paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }]}
+    >
+      <Row spread style={styles.top}>
+        <TeamSwitch />
+        <ProfileButton />
+      </Row>
+
+      <SidebarLink icon="bell" label="Inbox" count={unreadCount} highlightCount {...link('inbox')} />
+      <View style={styles.gap} />
+      {tabs.map(({ section: to, icon, label }) => (
+        <SidebarLink key={to} icon={icon} label={label} count={counts[to]} {...link(to)} />
+      ))}
+      <SidebarLink icon="file-text" label="Reports" {...link('reports')} />
+
+      <View style={flex.fill} />
+      <SidebarLink icon="settings" label="Settings" {...link('settings')} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  sidebar: {
+    width: 224,
+    gap: 1,
+    paddingHorizontal: 10,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
+  },
+  top: { paddingLeft: 10, marginBottom: 10 },
+  gap: { height: 8 },
+}));

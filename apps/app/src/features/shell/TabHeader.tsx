@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/ui/IconButton';
+import { flex, Row } from '@/ui/Row';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { Text } from '@/ui/Text';
+import { useIsWide } from '@/ui/theme';
+import { useUnreadCount } from '../alerts/useAlerts';
+import { ProfileButton } from './ProfileButton';
+import { TeamSwitch } from './TeamSwitch';
+import { useNavigate } from './useNavigate';
+
+type TabHeaderProps = { title: string; subtitle: string; action?: ReactNode };
+
+/** On a phone it also carries what the sidebar has besides the tabs. */
+export function TabHeader({ title, subtitle, action }: TabHeaderProps) {
+  const isWide = useIsWide();
+  if (isWide) return <ScreenHeader title={title} subtitle={subtitle} actions={action} />;
+
+  return (
+    <ScreenHeader
+      leading={<TeamSwitch />}
+      actions={<Shortcuts />}
+      title={
+        <Row>
+          <View style={flex.fill}>
+            <Text role="heading" aria-level={1} variant="title">
+              {title}
+            </Text>
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+          </View>
+          {action}
+        </Row>
+      }
+    />
+  );
+}
+
+function Shortcuts() {
+  const { open } = useNavigate();
+
+  return (
+    <Row gap={0}>
+      <IconButton icon="file-text" label="Reports" onPress={() => open('reports')} />
+      <IconButton icon="bell" label="Inbox" count={useUnreadCount()} onPress={() => open('inbox')} />
+      <ProfileButton />
+    </Row>
+  );
+}

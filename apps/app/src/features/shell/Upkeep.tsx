@@ -1,0 +1,26 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useConnection } from '@/data/account';
+import { createRefresher, teamKey } from '@/data/refreshing';
+import { useTeam } from '@/data/team';
+import { useLatestReport } from '../reports/useReport';
+import { useForgetLostTeams } from '../teams/useTeams';
+
+/** Keeps what the server computed fresh while a team is open. It draws nothing. */
+export function Upkeep() {
+  const { queries } = useConnection();
+  const { sync, today } = useTeam();
+  const refresh = useMemo(() => createRefresher(queries, teamKey(sync)), [queries, sync]);
+  const refreshedOn = useRef(today);
+
+  useEffect(() => sync.state.advanced.subscribe(refresh), [sync, refresh]);
+
+  useEffect(() => {
+    if (refreshedOn.current !== today) refresh(['day']);
+    refreshedOn.current = today;
+  }, [today, refresh]);
+
+  useLatestReport();
+  useForgetLostTeams();
+
+  return null;
+}

@@ -1,0 +1,41 @@
+import type { CommandName } from '@teamgoals/domain';
+import type { OutboxEntry, TeamSync } from '@teamgoals/sync';
+
+const labels: Record<CommandName, string> = {
+  addItem: 'Add an item',
+  updateItem: 'Edit an item',
+  moveItem: 'Move an item',
+  delegateItem: 'Delegate an item',
+  deleteItem: 'Delete an item',
+  startItem: 'Start an item',
+  completeItem: 'Complete an item',
+  reopenItem: 'Reopen an item',
+  addChecklistEntry: 'Add a checklist row',
+  updateChecklistEntry: 'Change a checklist row',
+  deleteChecklistEntry: 'Delete a checklist row',
+  addGoal: 'Add a goal',
+  updateGoal: 'Edit a goal',
+  deleteGoal: 'Delete a goal',
+  addObjective: 'Add an objective',
+  updateObjective: 'Edit an objective',
+  deleteObjective: 'Delete an objective',
+  checkIn: 'Check in',
+  readAlerts: 'Mark alerts as read',
+};
+
+const typedFields = ['title', 'text', 'value', 'notes', 'note', 'description'];
+
+/** What a queued command was to do, and the text that its author typed for it. */
+export function describeEntry(
+  { name, input }: OutboxEntry,
+  { state }: TeamSync,
+): { label: string; text: string } {
+  const subject = (['item', 'objective', 'goal'] as const)
+    .map((entity) => state.replica.get(entity, String(input[`${entity}Id`])))
+    .find(Boolean);
+
+  return {
+    label: [labels[name] ?? 'A change', subject?.title].filter(Boolean).join(' · '),
+    text: typedFields.flatMap((field) => input[field] ?? []).join('\n'),
+  };
+}

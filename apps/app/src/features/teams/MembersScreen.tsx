@@ -1,0 +1,102 @@
+import { isOwner } from '@teamgoals/domain';
+import { View } from 'react-native';
+import { useIsWaiting, useTeam } from '@/data/team';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { ElementList, placeIn } from '@/ui/ElementList';
+import { EmptyState } from '@/ui/EmptyState';
+import { ListRow } from '@/ui/ListRow';
+import { Pill } from '@/ui/Pill';
+import { flex } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { useIsWide } from '@/ui/theme';
+import { ListEnd } from '../shell/ListEnd';
+import { TabHeader } from '../shell/TabHeader';
+import { TeamScreen } from '../shell/TeamScreen';
+import { useNavigate } from '../shell/useNavigate';
+import { type Member, type MemberCounts, roleLabels, useMemberCounts, useMembers } from './useMembers';
+
+export function MembersScreen() {
+  const { me } = useTeam();
+  const { open } = useNavigate();
+  const { rows: members, paging } = useMembers();
+  const counts = useMemberCounts();
+  const isUpdating = useIsWaiting();
+
+  const countsById = new Map(counts.nodes.map((each) => [each.id, each]));
+  const invite = { label: 'Invite', onPress: () => open('settings') };
+
+  return (
+    <TeamScreen title="Team">
+      <ElementList
+        header={
+          <TabHeader
+            title="Team"
+            subtitle={isUpdating ? 'The counts update when your changes sync' : 'Who carries what this week'}
+            action={isOwner(me) && <Button icon="plus" {...invite} />}
+          />
+        }
+        elements={members.map((member, index) => (
+          <MemberRow
+            key={member.id}
+            member={member}
+            counts={countsById.get(member.id)}
+            {...placeIn(members, index)}
+          />
+        ))}
+        onEndReached={() => {
+          paging.loadMore();
+          counts.paging.loadMore();
+        }}
+        footer={
+          <ListEnd
+            paging={paging}
+            isEmpty={members.length === 1 && paging.isComplete}
+            empty={
+              <EmptyState
+                icon="users"
+                text="It's only you so far. Teammates join with the invite code."
+                action={{ ...invite, label: 'Show the invite code' }}
+              />
+            }
+          />
+        }
+      />
+    </TeamScreen>
+  );
+}
+
+type MemberRowProps = { member: Member; counts: MemberCounts | undefined; first: boolean; last: boolean };
+
+function MemberRow({ member, counts, ...place }: MemberRowProps) {
+  const { me } = useTeam();
+  const { open } = useNavigate();
+  const isWide = useIsWide();
+  const role = member.role !== 'member' && <Pill label={roleLabels[member.role]} />;
+
+  return (
+    <ListRow
+      {...place}
+      onPress={() => open('members', member.id)}
+      leading={<Avatar id={member.id} name={member.displayName} size={isWide ? 28 : 36} decorative />}
+      trailing={!isWide && role}
+    >
+      <Text weight="medium" numberOfLines={1} style={flex.shrink}>
+        {member.id === me.id ? `${member.displayName} (you)` : member.displayName}
+      </Text>
+      {isWide && role}
+      {isWide && <View style={flex.fill} />}
+      <Text variant="small" tone="muted">
+        {counts ? (
+          <>
+            {`${counts.openCount} open · `}
+            <Text tone={counts.overdueCount > 0 ? 'bad' : undefined}>{`${counts.overdueCount} overdue`}</Text>
+            {` · ${counts.doneThisWeekCount} done this week`}
+          </>
+        ) : (
+          ' '
+        )}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useConnection } from '@/data/account';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { ElementList, placeIn } from '@/ui/ElementList';
+import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+import { Pill } from '@/ui/Pill';
+import { flex } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { Text } from '@/ui/Text';
+import { makeStyles } from '@/ui/theme';
+import { SignOutButton } from '../accounts/SignOutButton';
+import { ListEnd } from '../shell/ListEnd';
+import { pathTo } from '../shell/paths';
+import { CreateTeamDialog, JoinTeamDialog } from './teamDialogs';
+import { useTeams } from './useTeams';
+
+export function TeamPickerScreen() {
+  const styles = useStyles();
+  const { client, queries } = useConnection();
+  const { nodes: teams, paging } = useTeams();
+  const [dialog, setDialog] = useState<'create' | 'join'>();
+  const hasNone = paging.isComplete && teams.length === 0;
+
+  function enter(teamId: string) {
+    setDialog(undefined);
+    client.rejoin(teamId);
+    router.replace(pathTo(teamId, 'today'));
+  }
+
+  function enterNew(teamId: string) {
+    void queries.invalidateQueries({ queryKey: ['teams'] });
+    enter(teamId);
+  }
+
+  const rows = teams.map((team, index) => (
+    <ListRow
+      key={team.id}
+      {...placeIn(teams, index)}
+      label={team.name}
+      onPress={() => enter(team.id)}
+      leading={<Avatar id={team.id} name={team.name} size={32} decorative />}
+      trailing={
+        <>
+          {team.ownerId === client.userId && <Pill label="Owner" />}
+          <Icon name="chevron-right" size={18} tone="muted" />
+        </>
+      }
+    >
+      <Text weight="semibold" numberOfLines={2} style={flex.shrink}>
+        {team.name}
+      </Text>
+    </ListRow>
+  ));
+
+  return (
+    <Screen title="Your teams">
+      <View role="main" style={styles.page}>
+        <ElementList
+          header={
+            <ScreenHeader
+              title={hasNone ? 'Welcome' : 'Your teams'}
+              subtitle={
+                hasNone ? 'Start a team, or join one with the code that its owner gave you.' : undefined
+              }
+              back={router.canGoBack() && !hasNone ? { label: 'Back', onPress: router.back } : undefined}
+            />
+          }
+          elements={rows}
+          onEndReached={paging.loadMore}
+          footer={
+            <View style={styles.actions}>
+              <ListEnd paging={paging} isEmpty={teams.length === 0} />
+              <Button
+                label="Create team"
+                icon="plus"
+                variant={hasNone ? 'primary' : 'secondary'}
+                onPress={() => setDialog('create')}
+              />
+              <Button label="Enter invite code" icon="users" onPress={() => setDialog('join')} />
+              <SignOutButton variant="ghost" />
+            </View>
+          }
+        />
+      </View>
+
+      {dialog === 'create' && <CreateTeamDialog onDone={enterNew} onClose={() => setDialog(undefined)} />}
+      {dialog === 'join' && <JoinTeamDialog onDone={enterNew} onClose={() => setDialog(undefined)} />}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ gutter, isWide }) => ({
+  page: { flex: 1, width: '100%', maxWidth: 480, alignSelf: 'center', paddingTop: isWide ? 56 : 8 },
+  actions: { gap: 10, paddingHorizontal: gutter, paddingTop: 18 },
+}));

@@ -1,0 +1,1 @@
+export { openIndexedDbStore as openDeviceStore } from '@teamgoals/sync/indexeddb';

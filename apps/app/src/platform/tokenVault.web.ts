@@ -1,0 +1,3 @@
+import type { TokenVault } from '@teamgoals/sync';
+
+export const tokenVault: TokenVault = 'cookie';

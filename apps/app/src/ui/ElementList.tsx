@@ -1,0 +1,41 @@
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
+import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
+import { FAB_CLEARANCE } from './Fab';
+
+type ElementListProps = {
+  header?: ReactElement;
+  /** Each with a key. What is not an element, such as `false`, is left out. */
+  elements: ReactNode[];
+  footer?: ReactElement;
+  onEndReached?: () => void;
+};
+
+/** A scrolling list of mixed rows, of which only those near the screen are mounted. */
+export function ElementList({ header, elements, footer, onEndReached }: ElementListProps) {
+  return (
+    <FlatList
+      data={elements.filter(isValidElement)}
+      keyExtractor={keyOf}
+      renderItem={render}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
+      initialNumToRender={24}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const keyOf = (element: ReactElement) => String(element.key);
+
+const render: ListRenderItem<ReactElement> = ({ item }) => item;
+
+/** Tells a `ListRow` where it stands in its card. */
+export const placeIn = (list: readonly unknown[], index: number) => ({
+  first: index === 0,
+  last: index === list.length - 1,
+});
+
+const styles = StyleSheet.create({ content: { paddingBottom: FAB_CLEARANCE } });

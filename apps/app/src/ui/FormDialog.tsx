@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Dialog } from './Dialog';
+import { FieldError } from './FieldError';
+
+type FormDialogProps<Field> = {
+  title: string;
+  submitLabel: string;
+  form: {
+    isDirty: boolean;
+    busy: boolean;
+    error: string | undefined;
+    submit: () => void;
+    setFocus: (field: Field) => void;
+  };
+  /** The field that has the cursor when the dialog opens. */
+  focus?: NoInfer<Field>;
+  onClose: () => void;
+  /** Stands before the submit button. */
+  extraAction?: ReactNode;
+  children: ReactNode;
+};
+
+/** Mount it to open it. It asks before it drops what was typed. */
+export function FormDialog<Field>({
+  title,
+  submitLabel,
+  form,
+  focus,
+  onClose,
+  extraAction,
+  children,
+}: FormDialogProps<Field>) {
+  const [isLeaving, setLeaving] = useState(false);
+  const [initialFocus] = useState({
+    current: focus ? { focus: () => form.setFocus(focus), blur() {} } : null,
+  });
+
+  return (
+    <Dialog
+      open
+      title={title}
+      initialFocus={initialFocus}
+      onClose={() => (form.isDirty ? setLeaving(true) : onClose())}
+      footer={
+        <>
+          {extraAction}
+          <Button label={submitLabel} variant="primary" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      {children}
+      {!!form.error && <FieldError message={form.error} />}
+      <ConfirmDialog
+        open={isLeaving}
+        title="Discard your changes?"
+        message="What you entered here has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onClose={() => setLeaving(false)}
+      />
+    </Dialog>
+  );
+}
