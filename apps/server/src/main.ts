@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 import { systemClock } from './core/clock';
 import { startJobs } from './core/jobs/startJobs';
 import { openServices } from './openServices';
@@ -45,11 +45,10 @@ program
 
 function configure() {
   const settings = readSettings(process.env);
+  const options = { level: settings.LOG_LEVEL, base: null, timestamp: pino.stdTimeFunctions.isoTime };
 
-  return {
-    settings,
-    log: pino({ level: settings.LOG_LEVEL, base: null, timestamp: pino.stdTimeFunctions.isoTime }),
-  };
+  // Unbuffered, so that a sign-in code is in the log by the time its request is answered.
+  return { settings, log: pino(options, destination({ sync: true })) };
 }
 
 function stopOnSignal(stop: () => Promise<void>): void {

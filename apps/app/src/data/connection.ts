@@ -45,7 +45,9 @@ export async function openConnection(account: Account, accessToken?: string): Pr
     persister,
     maxAge: KEEP_READS_MILLISECONDS,
     // By default a read would be dropped when a later attempt to refresh it fails.
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state }) => Date.now() - state.dataUpdatedAt < KEEP_READS_MILLISECONDS,
+    },
   });
 
   // What could not be restored is fetched again.
@@ -78,7 +80,7 @@ const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
       queries: {
-        gcTime: KEEP_READS_MILLISECONDS,
+        gcTime: Number.POSITIVE_INFINITY,
         // A server on the team's own network can be in reach of a device that the system calls offline.
         networkMode: 'always',
         retry: false,

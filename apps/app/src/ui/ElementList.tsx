@@ -23,7 +23,7 @@ export function ElementList({ header, elements, footer, onEndReached }: ElementL
       initialNumToRender={24}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={page.content}
     />
   );
 }
@@ -38,4 +38,7 @@ export const placeIn = (list: readonly unknown[], index: number) => ({
   last: index === list.length - 1,
 });
 
-const styles = StyleSheet.create({ content: { paddingBottom: FAB_CLEARANCE } });
+/** For a scrolling page: it keeps a width that can be read, and its end scrolls clear of the floating button. */
+export const page = StyleSheet.create({
+  content: { width: '100%', maxWidth: 1060, alignSelf: 'center', paddingBottom: FAB_CLEARANCE },
+});

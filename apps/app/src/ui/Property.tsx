@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { makeStyles, radius, type TextTone } from './theme';
@@ -33,6 +34,7 @@ export function Property({ label, value, tone, leading, onPress }: PropertyProps
       {onPress ? (
         <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.value}>
           {content}
+          <Icon name="chevron-down" size={14} tone="muted" />
         </Touchable>
       ) : (
         <View style={styles.value}>{content}</View>

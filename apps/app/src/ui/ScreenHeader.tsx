@@ -73,13 +73,14 @@ function BackLink({ label, onPress }: Action) {
 }
 
 const useStyles = makeStyles(({ isWide, target, gutter, textGutter }) => ({
-  header: { paddingTop: isWide ? 22 : 10, paddingBottom: isWide ? 12 : 6, paddingHorizontal: textGutter },
+  header: { paddingTop: isWide ? 22 : 10, paddingBottom: 14, paddingHorizontal: textGutter },
   topLine: {
     minHeight: target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     marginRight: gutter - textGutter,
+    marginBottom: 4,
   },
   start: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: isWide ? 8 : 4 },

@@ -34,7 +34,7 @@ const useStyles = makeStyles(({ textGutter }) => ({
     alignItems: 'center',
     gap: 7,
     paddingHorizontal: textGutter,
-    paddingTop: 18,
+    paddingTop: 16,
     paddingBottom: 8,
   },
   title: { flex: 1 },

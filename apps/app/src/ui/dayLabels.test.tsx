@@ -24,7 +24,7 @@ test.each([
   ['2027-02-08', '2027-02-14', '8 – 14 February'],
   ['2027-03-29', '2027-04-04', '29 March – 4 April'],
   ['2026-02-02', '2026-02-08', '2 – 8 February 2026'],
-  ['2026-12-28', '2027-01-03', '28 December 2026 – 3 January 2027'],
+  ['2026-12-28', '2027-01-03', '28 Dec – 3 Jan 2027'],
   ['2027-02-08', '2027-02-08', '8 February'],
 ])('the range from %s to %s reads %s', (first, last, label) => {
   expect(dayRangeLabel(first, last, today)).toBe(label);

@@ -28,8 +28,7 @@ export function relativeDayLabel(day: string, today: string): string {
 /** "8 – 14 February" or "29 March – 4 April", with years when they are not today's. */
 export function dayRangeLabel(first: string, last: string, today: string): string {
   const full = (day: string) => `${dayOfMonth(day)} ${monthName(day)}`;
-  if (yearOf(first) !== yearOf(last))
-    return `${full(first)} ${yearOf(first)} – ${full(last)} ${yearOf(last)}`;
+  if (yearOf(first) !== yearOf(last)) return `${shortDayLabel(first, first)} – ${shortDayLabel(last, first)}`;
 
   const end = `${full(last)}${otherYear(last, today)}`;
   if (first === last) return end;

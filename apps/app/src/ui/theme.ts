@@ -105,11 +105,7 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-export const goalColor = (theme: Theme, goalId: string): string => pickById(theme.colors.goals, goalId);
-
-export const avatarColor = (theme: Theme, userId: string): string => pickById(theme.colors.avatars, userId);
-
-function pickById(palette: string[], id: string): string {
+export function avatarColor({ colors: { avatars: palette } }: Theme, id: string): string {
   let hash = 0;
   for (let index = 0; index < id.length; index++) hash = (hash * 31 + id.charCodeAt(index)) % 1_000_003;
 

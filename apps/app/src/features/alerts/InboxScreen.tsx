@@ -95,6 +95,7 @@ function AlertRow({ alert, teamName, ...place }: AlertRowProps) {
   return (
     <ListRow
       {...place}
+      selected={!isReport && alert.refId === host.selectedId}
       onPress={open}
       leading={
         isReport || !alert.actorId ? (

@@ -35,7 +35,7 @@ export function CheckInDialog({ objective, onEdit, onClose }: CheckInDialogProps
   const range = `From ${valueLabel(objective.startValue)} to ${valueLabel(objective.targetValue, objective.unit)}.`;
   const outcome = Number.isNaN(currentValue)
     ? ''
-    : ` ${valueLabel(currentValue)} is ${wholePercent(objectiveProgress({ ...objective, currentValue }))}% of the way.`;
+    : ` This is ${wholePercent(objectiveProgress({ ...objective, currentValue }))}% of the way.`;
 
   return (
     <FormDialog

@@ -1,7 +1,7 @@
 import { byCreation, isActive } from '@teamgoals/domain';
 import { useRows } from '@/data/team';
-import { ColorDot } from '@/ui/ColorDot';
 import { OptionPicker } from '@/ui/OptionPicker';
+import { GoalDot } from './goalColor';
 
 type GoalPickerProps = {
   goalId: string | null;
@@ -13,7 +13,7 @@ export function GoalPicker({ goalId, onPick, onClose }: GoalPickerProps) {
   const goals = useRows('goal')
     .filter((goal) => isActive(goal) || goal.id === goalId)
     .sort(byCreation)
-    .map(({ id, title }) => ({ value: id, label: title, leading: <ColorDot id={id} /> }));
+    .map(({ id, title }) => ({ value: id, label: title, leading: <GoalDot id={id} /> }));
 
   return (
     <OptionPicker<string | null>

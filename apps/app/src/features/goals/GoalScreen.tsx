@@ -24,7 +24,7 @@ import { flex, Row } from '@/ui/Row';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
-import { goalColor, useTheme } from '@/ui/theme';
+import { useTheme } from '@/ui/theme';
 import { itemRows } from '../items/ItemRow';
 import { ItemsScreen } from '../items/ItemsScreen';
 import { QuickAddBar } from '../items/QuickAdd';
@@ -34,6 +34,7 @@ import { TeamScreen } from '../shell/TeamScreen';
 import { useNavigate } from '../shell/useNavigate';
 import { usePerson } from '../teams/useMembers';
 import { GoalMenu } from './GoalMenu';
+import { useGoalColor } from './goalColor';
 import { stageOf } from './goalLabels';
 import { ObjectiveDialogs, Objectives, type ObjectiveTask } from './Objectives';
 import { totalsLabel, useGoalProgress } from './useGoalProgress';
@@ -100,11 +101,11 @@ function GoalDetail({ goal }: { goal: Goal }) {
 
 function Title({ goal, progress }: { goal: Goal; progress: number }) {
   const { today } = useTeam();
-  const theme = useTheme();
+  const color = useGoalColor(goal.id);
 
   return (
     <Row gap={14}>
-      <ProgressRing label="Goal progress" value={progress} color={goalColor(theme, goal.id)} />
+      <ProgressRing label="Goal progress" value={progress} color={color} />
       <View style={[flex.fill, { gap: 4 }]}>
         <Text role="heading" aria-level={1} variant="heading">
           {goal.title}

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useIsWaiting, useRows, useTeam } from '@/data/team';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { ColorDot } from '@/ui/ColorDot';
 import { ElementList } from '@/ui/ElementList';
 import { EmptyState } from '@/ui/EmptyState';
 import { Icon } from '@/ui/Icon';
@@ -17,6 +16,7 @@ import { TeamScreen } from '../shell/TeamScreen';
 import { useNavigate } from '../shell/useNavigate';
 import { GoalBar } from './GoalBar';
 import { GoalDialog } from './GoalDialog';
+import { GoalDot } from './goalColor';
 import { stageOf } from './goalLabels';
 import { totalsLabel, useGoalProgress } from './useGoalProgress';
 
@@ -77,7 +77,7 @@ function GoalCard({ goal }: { goal: Goal }) {
   return (
     <Card inset style={styles.card} onPress={() => open('goals', goal.id)}>
       <Row gap={7}>
-        <ColorDot id={goal.id} />
+        <GoalDot id={goal.id} />
         <Text weight="semibold" numberOfLines={2} style={flex.fill}>
           {goal.title}
         </Text>

@@ -7,6 +7,7 @@ import { useAct } from '@/data/useAct';
 import type { Action } from '@/ui/action';
 import { Button } from '@/ui/Button';
 import { CheckCircle } from '@/ui/CheckCircle';
+import { Chip } from '@/ui/Chip';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { ElementList } from '@/ui/ElementList';
 import { EmptyState } from '@/ui/EmptyState';
@@ -97,6 +98,17 @@ function Body({ item }: { item: Item }) {
         )}
         {canChange && item.state !== 'open' && (
           <Button label={isOpen(item) ? 'Stop' : 'Reopen'} icon="rotate-ccw" onPress={() => reopen(item)} />
+        )}
+        {item.assigneeId === me.id && isOpen(item) && (
+          <Chip
+            role="checkbox"
+            aria-checked={item.todayFlag}
+            aria-label="Flag for today"
+            label="Today"
+            icon="sun"
+            active={item.todayFlag}
+            onPress={() => act('updateItem', { ...seen(item), todayFlag: !item.todayFlag })}
+          />
         )}
         {item.state !== 'open' && (
           <Pill label={isOpen(item) ? 'In progress' : 'Done'} tone={isOpen(item) ? 'accent' : 'good'} />

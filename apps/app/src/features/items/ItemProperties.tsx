@@ -1,18 +1,17 @@
-import { type CommandInput, type Item, isOpen, isOverdue } from '@teamgoals/domain';
+import { type CommandInput, type Item, isOverdue } from '@teamgoals/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useRow, useRows, useTeam } from '@/data/team';
 import { useAct } from '@/data/useAct';
-import { ColorDot } from '@/ui/ColorDot';
-import { Icon } from '@/ui/Icon';
 import { Property } from '@/ui/Property';
 import { DayProperty } from '../calendar/DayPicker';
 import { GoalPicker } from '../goals/GoalPicker';
+import { GoalDot } from '../goals/goalColor';
 import { PersonProperty } from '../teams/PersonProperty';
 import { seen } from './useCompletion';
 
 export function ItemProperties({ item, canChange }: { item: Item; canChange: boolean }) {
-  const { me, today } = useTeam();
+  const { today } = useTeam();
   const act = useAct();
   const goal = useRow('goal', item.goalId);
   const subscribers = useRows('subscriber').filter((subscriber) => subscriber.itemId === item.id);
@@ -40,18 +39,9 @@ export function ItemProperties({ item, canChange }: { item: Item; canChange: boo
         label="Goal"
         value={goal?.title ?? 'Unaligned'}
         tone={goal ? 'text' : 'muted'}
-        leading={goal && <ColorDot id={goal.id} />}
+        leading={goal && <GoalDot id={goal.id} />}
         onPress={ifAllowed(() => setPickingGoal(true))}
       />
-      {item.assigneeId === me.id && isOpen(item) && (
-        <Property
-          label="Today"
-          value={item.todayFlag ? 'Flagged for today' : 'Not flagged'}
-          tone={item.todayFlag ? 'accent' : 'muted'}
-          leading={<Icon name="sun" size={17} tone={item.todayFlag ? 'accent' : 'muted'} />}
-          onPress={() => update({ todayFlag: !item.todayFlag })}
-        />
-      )}
       <PersonProperty label="Creator" userId={item.creatorId} />
       {subscribers.map(({ id, userId }, index) => (
         <PersonProperty key={id} label={index === 0 ? 'Subscribers' : ''} userId={userId} />

@@ -3,7 +3,6 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsWaiting, useRow, useTeam } from '@/data/team';
 import { CheckCircle } from '@/ui/CheckCircle';
-import { ColorDot } from '@/ui/ColorDot';
 import { relativeDayLabel } from '@/ui/dayLabels';
 import { placeIn } from '@/ui/ElementList';
 import { Icon } from '@/ui/Icon';
@@ -11,6 +10,7 @@ import { ListRow } from '@/ui/ListRow';
 import { flex, Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { useIsWide } from '@/ui/theme';
+import { GoalDot } from '../goals/goalColor';
 import { PersonAvatar } from '../teams/PersonAvatar';
 import { useItemHost } from './itemHost';
 import { checkStates, useCompletion } from './useCompletion';
@@ -95,7 +95,7 @@ function Details({
   );
   const goalLabel = goal && (
     <Row gap={5} style={isWide ? { maxWidth: '35%', flexShrink: 3 } : flex.shrink}>
-      <ColorDot id={goal.id} />
+      <GoalDot id={goal.id} />
       <Text variant="small" tone="muted" numberOfLines={1} style={flex.shrink}>
         {goal.title}
       </Text>

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useRow, useTeam } from '@/data/team';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
-import { ColorDot } from '@/ui/ColorDot';
 import { Dialog } from '@/ui/Dialog';
 import { relativeDayLabel } from '@/ui/dayLabels';
 import { Fab } from '@/ui/Fab';
@@ -15,6 +14,7 @@ import { TextField } from '@/ui/TextField';
 import { makeStyles, radius, useIsWide } from '@/ui/theme';
 import { DayPicker } from '../calendar/DayPicker';
 import { GoalPicker } from '../goals/GoalPicker';
+import { GoalDot } from '../goals/goalColor';
 import type { NewItemDefaults } from './itemHost';
 import { type NewItem, useNewItem } from './useNewItem';
 
@@ -119,7 +119,7 @@ function Choices({ item, onChosen }: { item: NewItem; onChosen: () => void }) {
         label={goal?.title ?? 'Goal'}
         aria-label={`Goal: ${goal?.title ?? 'none'}`}
         active={!!goal}
-        {...(goal ? { leading: <ColorDot id={goal.id} /> } : { icon: 'target' })}
+        {...(goal ? { leading: <GoalDot id={goal.id} /> } : { icon: 'target' })}
         onPress={() => setPicking('goal')}
       />
       <Chip
@@ -146,7 +146,7 @@ function Choices({ item, onChosen }: { item: NewItem; onChosen: () => void }) {
 }
 
 const useStyles = makeStyles(({ colors, gutter }) => ({
-  place: { gap: 4, marginHorizontal: gutter, marginTop: 4 },
+  place: { gap: 4, marginHorizontal: gutter, marginBottom: 4 },
   bar: {
     minHeight: 42,
     paddingLeft: 12,

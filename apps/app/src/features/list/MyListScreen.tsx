@@ -5,15 +5,15 @@ import { StyleSheet } from 'react-native';
 import { useRows, useTeam } from '@/data/team';
 import { useAct } from '@/data/useAct';
 import { Button } from '@/ui/Button';
-import { ColorDot } from '@/ui/ColorDot';
 import { DragList } from '@/ui/DragList';
+import { page } from '@/ui/ElementList';
 import { EmptyState } from '@/ui/EmptyState';
-import { FAB_CLEARANCE } from '@/ui/Fab';
 import { Note } from '@/ui/Note';
 import { plural } from '@/ui/plural';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 import { GoalBar } from '../goals/GoalBar';
+import { GoalDot } from '../goals/goalColor';
 import { useGoalProgress } from '../goals/useGoalProgress';
 import { ItemRow } from '../items/ItemRow';
 import { ItemsScreen } from '../items/ItemsScreen';
@@ -51,7 +51,7 @@ export function MyListScreen() {
         renderItem={renderEntry}
         onMove={(from, to) => Promise.all(movesFor(entries, from, to).map((move) => act('moveItem', move)))}
         onEndReached={done.paging.loadMore}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={page.content}
         header={
           <>
             <TabHeader title="My List" subtitle={plural(open.length, 'open item')} action={toggleDone} />
@@ -97,7 +97,7 @@ function GoalHeading({ goal }: { goal: Goal }) {
   return (
     <SectionHeader
       title={goal.title}
-      leading={<ColorDot id={goal.id} />}
+      leading={<GoalDot id={goal.id} />}
       trailing={
         <>
           <GoalBar goal={goal} progress={progress} style={styles.bar} />
@@ -109,7 +109,6 @@ function GoalHeading({ goal }: { goal: Goal }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: FAB_CLEARANCE },
   bar: { width: 84 },
   percent: { minWidth: 36, textAlign: 'right' },
 });

@@ -2,14 +2,13 @@ import { type ReportGoal, type ReportItem, type ReportSection, wholePercent } fr
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTeam } from '@/data/team';
-import { ColorDot } from '@/ui/ColorDot';
 import { shortDayLabel } from '@/ui/dayLabels';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { flex, Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { goalColor, useTheme } from '@/ui/theme';
+import { GoalDot, useGoalColor } from '../goals/goalColor';
 import { valueLabel } from '../goals/numbers';
 import { useItemHost } from '../items/itemHost';
 import { PersonAvatar } from '../teams/PersonAvatar';
@@ -49,13 +48,13 @@ function sectionRows(key: string, { overdue, done }: ReportSection, summary: Rea
 }
 
 function GoalSummary({ goal }: { goal: ReportGoal }) {
-  const theme = useTheme();
+  const color = useGoalColor(goal.goalId);
   const [from, to] = [wholePercent(goal.progressStart), wholePercent(goal.progressEnd)];
 
   return (
     <View style={styles.summary}>
       <Row gap={7}>
-        <ColorDot id={goal.goalId} />
+        <GoalDot id={goal.goalId} />
         <Text role="heading" aria-level={3} weight="semibold" style={flex.fill}>
           {goal.title}
         </Text>
@@ -65,12 +64,7 @@ function GoalSummary({ goal }: { goal: ReportGoal }) {
           tone={to > from ? 'good' : to < from ? 'bad' : 'muted'}
         >{`${from}% → ${to}%`}</Text>
       </Row>
-      <ProgressBar
-        label={goal.title}
-        value={goal.progressEnd}
-        timeGone={goal.timeGone}
-        color={goalColor(theme, goal.goalId)}
-      />
+      <ProgressBar label={goal.title} value={goal.progressEnd} timeGone={goal.timeGone} color={color} />
       <View>
         {goal.objectives.map(({ id, title, unit, valueStart, valueEnd, targetValue }) => (
           <Row key={id} spread wrap gap={0}>

@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { isOwner } from '@teamgoals/domain';
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useConnection } from '@/data/account';
 import { useTeam } from '@/data/team';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { weekdayNames } from '@/ui/dayLabels';
+import { page } from '@/ui/ElementList';
 import { Property } from '@/ui/Property';
 import { flex, Row } from '@/ui/Row';
 import { ScreenHeader } from '@/ui/ScreenHeader';
@@ -33,7 +34,7 @@ export function SettingsScreen() {
 
   return (
     <TeamScreen title="Settings">
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={page.content}>
         <ScreenHeader title="Settings" back={isWide ? undefined : backTo('Back', 'today')} />
 
         {isOwner(me) && <InviteCode />}
@@ -70,5 +71,3 @@ export function SettingsScreen() {
     </TeamScreen>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingBottom: 32 } });

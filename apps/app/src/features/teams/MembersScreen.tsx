@@ -7,7 +7,7 @@ import { ElementList, placeIn } from '@/ui/ElementList';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 import { Pill } from '@/ui/Pill';
-import { flex } from '@/ui/Row';
+import { flex, Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { useIsWide } from '@/ui/theme';
 import { ListEnd } from '../shell/ListEnd';
@@ -72,19 +72,19 @@ function MemberRow({ member, counts, ...place }: MemberRowProps) {
   const { me } = useTeam();
   const { open } = useNavigate();
   const isWide = useIsWide();
-  const role = member.role !== 'member' && <Pill label={roleLabels[member.role]} />;
 
   return (
     <ListRow
       {...place}
       onPress={() => open('members', member.id)}
       leading={<Avatar id={member.id} name={member.displayName} size={isWide ? 28 : 36} decorative />}
-      trailing={!isWide && role}
     >
-      <Text weight="medium" numberOfLines={1} style={flex.shrink}>
-        {member.id === me.id ? `${member.displayName} (you)` : member.displayName}
-      </Text>
-      {isWide && role}
+      <Row style={flex.shrink}>
+        <Text weight="medium" numberOfLines={1} style={flex.shrink}>
+          {member.id === me.id ? `${member.displayName} (you)` : member.displayName}
+        </Text>
+        {member.role !== 'member' && <Pill label={roleLabels[member.role]} />}
+      </Row>
       {isWide && <View style={flex.fill} />}
       <Text variant="small" tone="muted">
         {counts ? (

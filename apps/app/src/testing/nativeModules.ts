@@ -1,0 +1,36 @@
+// What only a phone has. Storage outlives a render, so that a test can restart the app.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => void values.set(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
+  };
+});
+
+jest.mock('expo-sqlite', () => {
+  const { openNodeSqlite } = require('../../../../packages/sync/src/testing/nodeSqlite');
+  const databases = new Map();
+
+  return {
+    async openDatabaseAsync(name) {
+      if (!databases.has(name)) databases.set(name, await openNodeSqlite());
+
+      return { ...databases.get(name), closeAsync: async () => {} };
+    },
+  };
+});

@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumLaunchOptions } from './scripts/chromium.js';
+
+// Each test has two users. One is on a phone by touch and the other at a desk by mouse, and then they swap.
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: { launchOptions: chromiumLaunchOptions(), actionTimeout: 15_000 },
+  projects: [{ name: 'touch' }, { name: 'mouse' }],
+});
