@@ -5,6 +5,7 @@ import type { OpenServices } from './openServices';
 
 export interface RunningServer {
   url: string;
+  port: number;
   jobs: Jobs;
   /** Lets requests and jobs finish, then closes the services. */
   stop(): Promise<void>;
@@ -35,5 +36,5 @@ export async function startServer(
   const { port } = app.server.address() as AddressInfo;
   const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
 
-  return { url: PUBLIC_URL ?? `http://${host.includes(':') ? `[${host}]` : host}:${port}`, jobs, stop };
+  return { url: PUBLIC_URL ?? `http://${host.includes(':') ? `[${host}]` : host}:${port}`, port, jobs, stop };
 }

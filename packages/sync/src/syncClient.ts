@@ -60,7 +60,7 @@ export class SyncClient {
   rejoin(teamId: string): void {
     if (this.teams.get(teamId)?.status !== 'removed') return;
 
-    this.teams.get(teamId)?.stop();
+    void this.teams.get(teamId)?.stop();
     this.teams.delete(teamId);
   }
 
@@ -80,7 +80,7 @@ export class SyncClient {
 
     session.close();
     this.stopFollowingInbox();
-    for (const team of this.teams.values()) team.stop();
+    await Promise.all([...this.teams.values()].map((team) => team.stop()));
     this.surroundings.live.close();
 
     if (eraseRows) await store.eraseRows();

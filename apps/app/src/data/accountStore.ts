@@ -34,9 +34,11 @@ export class AccountStore {
 
   async restore(): Promise<void> {
     try {
-      await this.leave({ status: 'opening' }, { erase: false });
-
       const userId = await AsyncStorage.getItem(USER_KEY);
+      if (userId && userId === this.userId) return;
+
+      // Another tab has signed out, or signed someone else in.
+      await this.leave({ status: 'opening' }, { erase: true });
       if (canChooseServer) this.serverUrl = (await AsyncStorage.getItem(SERVER_KEY)) ?? this.serverUrl;
       if (userId) return await this.open({ serverUrl: this.serverUrl, userId });
 
@@ -62,8 +64,12 @@ export class AccountStore {
   async signOut(): Promise<void> {
     this.hasSignedOut = true;
     await AsyncStorage.setItem(LOGOUT_KEY, 'true');
-    await this.logOut();
     await this.forgetUser({ hasExpired: false });
+    await this.logOut();
+  }
+
+  private get userId(): string | undefined {
+    return this.state.status === 'signedIn' ? this.state.connection.account.userId : undefined;
   }
 
   private async open(account: Account, accessToken?: string): Promise<void> {
@@ -83,7 +89,7 @@ export class AccountStore {
   }
 
   private async forgetUser({ hasExpired }: { hasExpired: boolean }): Promise<void> {
-    const userId = this.state.status === 'signedIn' && this.state.connection.account.userId;
+    const { userId } = this;
     await this.leave({ status: 'signedOut', hasExpired }, { erase: true });
 
     // Another tab may have signed someone else in meanwhile.
@@ -94,7 +100,11 @@ export class AccountStore {
     const previous = this.state;
 
     this.set(next);
-    if (previous.status === 'signedIn') await previous.connection.close(options);
+    if (previous.status !== 'signedIn') return;
+
+    // Fields save what was being typed as they unmount, which needs the store open a moment longer.
+    await new Promise((resolve) => setTimeout(resolve));
+    await previous.connection.close(options);
   }
 
   private set(state: AccountState): void {

@@ -11,6 +11,10 @@ export const server = JSON.parse(process.env.TEST_SERVER);
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Loaded here, since on a cold cache compiling them would count against the first test's time.
+const routes = getMockContext('src/app');
+for (const route of routes.keys()) routes(route);
+
 const realFetch = globalThis.fetch;
 
 beforeEach(async () => {
@@ -26,12 +30,13 @@ afterEach(() => {
 /** Starts the whole app, with its real routes. `renderRouter` would fake the timers that sync runs on. */
 export async function launch() {
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  render(<ExpoRoot context={getMockContext('src/app')} location="/" />);
+  render(<ExpoRoot context={routes} location="/" />);
   await act(async () => {});
 }
 
 export async function restart() {
   screen.unmount();
+  await act(() => new Promise((closed) => setTimeout(closed, 50)));
   await launch();
 }
 

@@ -13,6 +13,7 @@ export class TestServer {
   services;
   jobs;
   environment = {};
+  options = {};
   logLines = [];
   frozenTime;
   stop = async () => {};
@@ -22,9 +23,9 @@ export class TestServer {
     const log = pino({}, { write: (line) => this.logLines.push(JSON.parse(line)) });
     const clock = () => this.frozenTime ?? new Date().toISOString();
     const opened = await openServices(readSettings({ PORT: '0', ...environment }), clock, log);
-    const { url, jobs, stop } = await startServer(opened);
+    const { port, jobs, stop } = await startServer(opened, this.options);
 
-    return Object.assign(this, { url, jobs, stop, services: opened.services });
+    return Object.assign(this, { url: `http://127.0.0.1:${port}`, jobs, stop, services: opened.services });
   }
 
   /** On the same port and database. */
@@ -76,14 +77,14 @@ export class TestServer {
 }
 
 /** One server for the whole test file. */
-export function serverForFile(environment = async () => ({})) {
+export function serverForFile(environment = async (_server) => ({})) {
   const server = new TestServer();
 
   beforeAll(async () => {
     await server.start({
       ...(await testDatabase()),
       RATE_LIMIT_PER_MINUTE: '1000000',
-      ...(await environment()),
+      ...(await environment(server)),
     });
   });
   afterAll(() => server.stop());

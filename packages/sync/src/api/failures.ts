@@ -13,11 +13,11 @@ export interface FailureBody {
   field?: string;
 }
 
-/** Only our own server's words count as a refusal. A proxy's error page or a fault is no answer. */
+/** Only our own server's words count as an answer; a proxy's error page is none. A fault may pass. */
 export const failureFrom = ({ code, message = '', field }: FailureBody): Refusal | Unreachable =>
-  code && code !== 'INTERNAL'
-    ? new Refusal(code as RefusalCode, message, field)
-    : new Unreachable(code ? message : undefined);
+  code
+    ? new Refusal(code === 'INTERNAL' ? 'UNAVAILABLE' : (code as RefusalCode), message, field)
+    : new Unreachable();
 
 const temporary = new Set<RefusalCode>(['UNAUTHENTICATED', 'RATE_LIMITED', 'UNAVAILABLE']);
 

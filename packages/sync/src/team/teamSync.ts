@@ -158,13 +158,16 @@ export class TeamSync {
     this.feed.catchUp();
   }
 
-  stop(): void {
+  /** Resolves once the commands that were being dispatched are on disk. */
+  stop(): Promise<void> {
     this.isStopped = true;
     this.sending.stop();
     this.feed.stop();
     this.state.stop();
     clearTimeout(this.delayTimer);
     clearTimeout(this.graceTimer);
+
+    return this.turns.take(async () => {});
   }
 
   private start(): void {
@@ -217,7 +220,7 @@ export class TeamSync {
   }
 
   private watchForDelay(): void {
-    if (this.state.outbox.waiting.length === 0) {
+    if (this.isStopped || this.state.outbox.waiting.length === 0) {
       clearTimeout(this.delayTimer);
       this.delayTimer = undefined;
       this.isDelayed = false;

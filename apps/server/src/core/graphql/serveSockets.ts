@@ -1,3 +1,4 @@
+import proxyAddress from '@fastify/proxy-addr';
 import type { FastifyInstance } from 'fastify';
 import { GraphQLError, type GraphQLSchema, getOperationAST, parse, specifiedRules, validate } from 'graphql';
 import { CloseCode } from 'graphql-ws';
@@ -5,6 +6,7 @@ import { useServer as serveGraphqlWs } from 'graphql-ws/use/ws';
 import { LRUCache } from 'lru-cache';
 import { WebSocketServer } from 'ws';
 import type { Viewer } from '../../features/accounts/sessions';
+import { trustedHops } from '../http/proxies';
 import type { Services } from '../services';
 import { Context } from './context';
 import { badRequest, formatErrors } from './errors';
@@ -54,7 +56,11 @@ export function serveGraphqlOverSockets(
           const document = documents.memo(query);
           const isSubscription = getOperationAST(document, operationName)?.operation === 'subscription';
           const rootValue = isSubscription ? { socket: extra.socket, id } : undefined;
-          const contextValue = new Context(services, extra.viewer, extra.request.socket.remoteAddress);
+          const contextValue = new Context(
+            services,
+            extra.viewer,
+            proxyAddress(extra.request, trustedHops(services.settings)),
+          );
 
           return { schema, document, operationName, variableValues: variables, contextValue, rootValue };
         } catch (error) {

@@ -11,6 +11,7 @@ import { serveGraphqlOverHttp } from '../graphql/serveHttp';
 import { serveGraphqlOverSockets } from '../graphql/serveSockets';
 import type { Services } from '../services';
 import { describeFailure, statusOf } from './failures';
+import { trustedHops } from './proxies';
 import { serveWebApp } from './webApp';
 
 export interface AppOptions {
@@ -28,7 +29,7 @@ export async function createApp(
   const { settings, db, log, mailer } = services;
   const app = Fastify({
     bodyLimit: LARGEST_REQUEST_BYTES,
-    trustProxy: (_address, hop) => hop < settings.TRUSTED_PROXIES,
+    trustProxy: trustedHops(settings),
   });
 
   app.setErrorHandler((error: FastifyError, _request, reply) => {

@@ -1,0 +1,101 @@
+import 'fake-indexeddb/auto';
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { emptyDirectory } from '../../../../apps/server/src/testing/dataDirectory';
+import { openNodeSqlite } from '../testing/nodeSqlite';
+import { openIndexedDbStore } from './indexedDbStore';
+import { openSqliteStore } from './sqliteStore';
+
+const row = (id, version = 1) => ({
+  entity: 'item',
+  id,
+  version,
+  row: { id, version, title: `"${id}" 会議 😀`, notes: null },
+});
+const entry = (id) => ({
+  id,
+  teamId: 'A',
+  name: 'addItem',
+  input: { title: id },
+  queuedAt: '2027-01-01T00:00:00.000Z',
+});
+const commit = (from, to, rows, settledIds = [], teamId = 'A') => ({ teamId, from, to, rows, settledIds });
+const directory = await emptyDirectory();
+
+describe.each([
+  ['IndexedDB', openIndexedDbStore],
+  ['SQLite', (name) => openSqliteStore(openNodeSqlite(join(directory, name)))],
+])('the %s store', (_, openNamed) => {
+  async function open(name = randomUUID()) {
+    const store = await openNamed(name);
+    onTestFinished(() => store.close());
+
+    return store;
+  }
+
+  test('has rows, tombstones, cursor and outbox again after being closed', async () => {
+    const name = randomUUID();
+    const rows = [row('a'), { ...row('b', 2), row: null }];
+    const first = await openNamed(name);
+    await first.commit(commit(null, '1.x', rows));
+    await Promise.all(['z', 'a', 'm'].map((id) => first.append(entry(id))));
+    await first.close();
+
+    const second = await open(name);
+
+    expect(await second.readTeam('A')).toEqual({ cursor: '1.x', rows });
+    expect(await second.readOutbox()).toEqual(['z', 'a', 'm'].map(entry));
+  });
+
+  test('takes a command out with its result', async () => {
+    const store = await open();
+    await store.commit(commit(null, '1.x', [row('a')]));
+    for (const id of ['first', 'second']) await store.append(entry(id));
+
+    await store.commit(commit('1.x', '2.y', [row('a', 2)], ['first', 'unknown']));
+
+    expect(await store.readTeam('A')).toEqual({ cursor: '2.y', rows: [row('a', 2)] });
+    expect(await store.readOutbox()).toEqual([entry('second')]);
+  });
+
+  test('ignores rows from a tab that is behind, that skipped some, or whose team was erased', async () => {
+    const store = await open();
+    await store.commit(commit(null, '9.x', [row('a', 5)]));
+
+    await store.commit(commit('3.x', '4.x', [row('a', 2)]));
+    await store.commit(commit('10.x', '11.x', [row('b')]));
+    await store.commit(commit('1.x', '2.x', [row('c')], [], 'B'));
+
+    expect(await store.readTeam('A')).toEqual({ cursor: '9.x', rows: [row('a', 5)] });
+    expect(await store.readTeam('B')).toEqual({ cursor: null, rows: [] });
+  });
+
+  test('replaces and erases one team without touching another or the outbox', async () => {
+    const store = await open();
+    for (const teamId of ['A', 'AB']) await store.commit(commit(null, '9.x', [row('old')], [], teamId));
+    await store.append(entry('unsent'));
+
+    await store.commit(commit(null, '2.y', [row('new')]));
+    expect(await store.readTeam('A')).toEqual({ cursor: '2.y', rows: [row('new')] });
+
+    await store.eraseRows('A');
+    expect([(await store.readTeam('A')).rows, (await store.readTeam('AB')).rows]).toEqual([[], [row('old')]]);
+
+    await store.eraseRows();
+    expect(await store.readTeam('AB')).toEqual({ cursor: null, rows: [] });
+    expect(await store.readOutbox()).toEqual([entry('unsent')]);
+  });
+
+  test('amends an entry in its place, and never brings back one that is gone', async () => {
+    const store = await open();
+    const refused = (id) => ({ ...entry(id), refusal: { code: 'FORBIDDEN', message: 'No' } });
+    for (const id of ['a', 'b', 'c']) await store.append(entry(id));
+
+    await store.discard(['b']);
+    await store.amend(refused('a'));
+    await store.amend(refused('b'));
+
+    expect(await store.readOutbox()).toEqual([refused('a'), entry('c')]);
+  });
+});

@@ -1,0 +1,190 @@
+import { randomUUID } from 'node:crypto';
+import { commands, planToday } from '@teamgoals/domain';
+import fc from 'fast-check';
+import { parse, validate } from 'graphql';
+import { expect, test } from 'vitest';
+import { schema } from '../../../../apps/server/src/core/graphql/schema';
+import { CHANGES, INBOX_CHANGED, mutationFor, rowFields, SNAPSHOT, TEAM_FEED } from '../api/documents';
+import { deviceOf, serverForFile, titlesOnServer } from '../testing/device';
+
+const server = serverForFile();
+
+const addMany = (person, count, input) =>
+  Promise.all(
+    Array.from({ length: count }, () =>
+      server.services.runner.run({
+        teamId: person.teamId,
+        userId: person.id,
+        commandId: randomUUID(),
+        mayBeResent: false,
+        name: 'addItem',
+        input,
+      }),
+    ),
+  );
+
+test("every document that a device sends is valid against the server's schema", () => {
+  const documents = [SNAPSHOT, CHANGES, TEAM_FEED, INBOX_CHANGED, ...Object.keys(commands).map(mutationFor)];
+
+  expect(documents.flatMap((document) => validate(schema, parse(document)))).toEqual([]);
+});
+
+test("the first sync brings all my items, however many, and my teammates', and has them offline", async () => {
+  const { owner, member } = await server.teamOfTwo();
+  await addMany(member, 2100, { title: 'Future', dueDate: '2099-01-01' });
+  await addMany(member, 1, { title: 'Late', dueDate: '2020-01-01' });
+  await addMany(owner, 3, { title: 'Theirs' });
+
+  const device = await deviceOf(member);
+  await expect
+    .poll(
+      async () =>
+        (await device.store.readTeam(member.teamId)).rows.filter((row) => row.entity === 'item').length,
+    )
+    .toBe(2104);
+  device.network.set('down');
+  await device.restart();
+
+  expect(device.items()).toHaveLength(2104);
+  expect(planToday(device.items(), '2027-03-10', 'UTC').overdue).toMatchObject([{ title: 'Late' }]);
+});
+
+test('a device catches up after more changes than one read holds, with sockets blocked, and after a server restart', async () => {
+  const { owner, member } = await server.teamOfTwo();
+  const device = await deviceOf(member);
+
+  device.network.set('down');
+  await addMany(owner, 620, { title: 'Missed' });
+  device.network.set('up', { allowsSockets: false });
+  await expect.poll(() => device.items().length, { timeout: 20_000 }).toBe(620);
+
+  device.reconnect();
+  await server.restart();
+  await owner.do('addItem', { title: 'After' });
+  await expect.poll(() => device.titles().at(-1), { timeout: 20_000 }).toBe('After');
+});
+
+test('a cursor that the server does not know replaces the rows and keeps the outbox', async () => {
+  const { member, teamId } = await server.teamOfTwo();
+  const { id } = await member.do('addItem', { title: 'Lost in a restore' });
+  const device = await deviceOf(member);
+  device.network.set('down');
+  await device.do('addItem', { title: 'Unsent' });
+
+  await server.services.db.deleteFrom('items').where('id', '=', id).execute();
+  await server.services.db
+    .updateTable('teamCounters')
+    .set({ token: 'restored' })
+    .where('teamId', '=', teamId)
+    .execute();
+  device.reconnect();
+
+  await device.settled();
+  expect(device.titles()).toEqual(['Unsent']);
+  expect(await titlesOnServer(member)).toEqual(['Unsent']);
+});
+
+test('a page that arrives late neither undoes an edit nor revives a deleted item', async () => {
+  const { member } = await server.teamOfTwo();
+  const [edited, deleted] = [
+    await member.do('addItem', { title: 'Old' }),
+    await member.do('addItem', { title: 'Doomed' }),
+  ];
+  const device = await deviceOf(member);
+
+  device.network.beforeReply = async (body) => {
+    if (!body.includes('latePage')) return;
+
+    await member.do('updateItem', { itemId: edited.id, title: 'New' });
+    await member.do('deleteItem', { itemId: deleted.id });
+    await expect.poll(device.titles).toEqual(['New']);
+  };
+  const query = `query ($teamId: ID!) { latePage: items(teamId: $teamId) { nodes { ${rowFields('item')} } } }`;
+  const { latePage } = await device.team.fetchRows(query, {}, (data) => ({ items: data.latePage.nodes }));
+
+  expect(latePage.nodes).toHaveLength(2);
+  expect(device.titles()).toEqual(['New']);
+});
+
+test('removal from the team erases its rows and keeps what was unsent, with the reason', async () => {
+  const { owner, member, teamId } = await server.teamOfTwo();
+  await owner.do('addItem', { title: 'Secret' });
+  const device = await deviceOf(member);
+  device.network.set('down');
+  await device.do('addItem', { title: 'Unsent' });
+
+  await owner.do('removeMember', { userId: member.id });
+  device.reconnect();
+
+  await expect.poll(() => device.store.readTeam(teamId)).toEqual({ cursor: null, rows: [] });
+  await expect
+    .poll(device.parked)
+    .toMatchObject([{ entry: { input: { title: 'Unsent' }, refusal: { code: 'NOT_A_MEMBER' } } }]);
+  expect([device.team.status, device.titles()]).toEqual(['removed', []]);
+});
+
+test.each([1, 2, 3])(
+  'three devices agree with the server after random edits, faults and restarts (seed %d)',
+  async (seed) => {
+    const { owner, member, teamId } = await server.teamOfTwo();
+    await owner.do('setRole', { userId: member.id, role: 'manager' });
+    const devices = [await deviceOf(owner), await deviceOf(owner), await deviceOf(member)];
+    const accepted = [];
+    const edits = [
+      'addItem',
+      'addItem',
+      'updateItem',
+      'completeItem',
+      'reopenItem',
+      'startItem',
+      'delegateItem',
+      'addChecklistEntry',
+      'deleteItem',
+    ];
+    const steps = fc.tuple(
+      fc.nat(2),
+      fc.constantFrom(...edits, 'up', 'up', 'down', 'losingReplies', 'restart'),
+      fc.nat(50),
+    );
+
+    for (const [which, step, n] of fc.sample(steps, { seed, numRuns: 120 })) {
+      const device = devices[which];
+      const item = device.items()[n % device.items().length];
+      const input = {
+        itemId: item?.id,
+        seenCompletionIds: item?.completionIds,
+        title: `Title ${n}`,
+        text: `Row ${n}`,
+        assigneeId: [owner, member][n % 2].id,
+      };
+
+      if (step === 'restart') await device.restart();
+      else if (step === 'up') device.reconnect();
+      else if (!edits.includes(step)) device.network.set(step);
+      else
+        await device.do(step, input).then(
+          (id) => accepted.push(id),
+          (error) => expect(['BAD_INPUT', 'FORBIDDEN']).toContain(error.code),
+        );
+    }
+
+    for (const device of devices) device.reconnect();
+    await Promise.all(devices.map((device) => device.settled()));
+
+    const items = await owner.list('items', '', rowFields('item'));
+    const receipts = await server.services.db
+      .selectFrom('receipts')
+      .select('commandId')
+      .where('teamId', '=', teamId)
+      .execute();
+    const parked = devices
+      .flatMap((device) => device.parked())
+      .flatMap(({ entry, dependents }) => [entry, ...dependents]);
+
+    expect(items.length).toBeGreaterThan(3);
+    for (const device of devices) await expect.poll(device.items).toEqual(items);
+    expect([...receipts.map(({ commandId }) => commandId), ...parked.map(({ id }) => id)].sort()).toEqual(
+      accepted.sort(),
+    );
+  },
+);

@@ -1,0 +1,207 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { deviceOf, serverForFile, titlesOnServer } from '../testing/device';
+
+const server = serverForFile();
+
+async function memberWithDevice() {
+  const { owner, member, teamId } = await server.teamOfTwo();
+
+  return { owner, member, teamId, device: await deviceOf(member) };
+}
+
+test("a command is on disk when it shows, reaches a teammate's device, and leaves with its result", async () => {
+  const { owner, device } = await memberWithDevice();
+  const teammates = await deviceOf(owner);
+  device.network.set('down');
+
+  const id = await device.do('addItem', { title: ' Plan ' });
+  expect(device.titles()).toEqual(['Plan']);
+  expect(await device.store.readOutbox()).toMatchObject([{ id, name: 'addItem' }]);
+  await expect.poll(() => device.team.isDelayed && device.team.state.replica.isWaiting(id)).toBe(true);
+
+  device.reconnect();
+  await device.settled();
+  await expect.poll(() => teammates.item(id)).toEqual(device.item(id));
+  await expect.poll(() => device.store.readOutbox()).toEqual([]);
+  expect(device.team.isDelayed).toBe(false);
+});
+
+test('a command that changes nothing leaves the outbox too', async () => {
+  const { device } = await memberWithDevice();
+  const itemId = await device.do('addItem', { title: 'Plan' });
+
+  await device.do('updateItem', { itemId, title: 'Plan' });
+
+  await device.settled();
+  expect(device.item(itemId).version).toBe(1);
+});
+
+test('the device refuses at once what it can tell, and leaves a row that it lacks to the server', async () => {
+  const { owner, device } = await memberWithDevice();
+  const { id: itemId } = await owner.do('addItem', { title: 'Theirs' });
+  await expect.poll(device.titles).toEqual(['Theirs']);
+
+  await expect(device.do('addItem', { title: '' })).rejects.toThrow("Title can't be empty");
+  await expect(device.do('completeItem', { itemId })).rejects.toThrow("You can't change this item");
+  await device.do('completeItem', { itemId: randomUUID() });
+
+  await expect.poll(device.parked).toMatchObject([{ entry: { refusal: { code: 'NOT_FOUND' } } }]);
+});
+
+test('a command that the device cannot store is refused, and does not show', async () => {
+  const { device } = await memberWithDevice();
+  vi.spyOn(device.store, 'append').mockRejectedValueOnce(new DOMException('Full', 'QuotaExceededError'));
+
+  await expect(device.do('addItem', { title: 'Plan' })).rejects.toThrow("couldn't be saved on the device");
+  expect(device.titles()).toEqual([]);
+});
+
+test.each(['unavailable', 'limited', 'losingReplies'])(
+  'through "%s" and a restart, three items arrive once each, in order',
+  async (mode) => {
+    const { member, device } = await memberWithDevice();
+    device.network.set(mode);
+
+    for (const title of ['One', 'Two', 'Three']) await device.do('addItem', { title });
+    await expect.poll(() => device.network.requests.join()).toContain('One');
+    await device.restart();
+    expect(device.titles().sort()).toEqual(['One', 'Three', 'Two']);
+    device.reconnect();
+
+    await device.settled();
+    expect(await titlesOnServer(member)).toEqual(['One', 'Two', 'Three']);
+    expect(device.parked()).toEqual([]);
+  },
+);
+
+test('concurrent edits merge by field, done wins, and only an edit by someone else is reported', async () => {
+  const { owner, device } = await memberWithDevice();
+  const overtaken = vi.fn();
+  device.team.overtaken.subscribe(overtaken);
+  const seen = () => ({ itemId, baseVersion: device.item(itemId).version });
+
+  device.network.set('down');
+  const itemId = await device.do('addItem', { title: 'Plan' });
+  for (const notes of ['One', 'Two']) await device.do('updateItem', { ...seen(), notes });
+  device.reconnect();
+  await device.settled();
+  expect(overtaken).not.toHaveBeenCalled();
+
+  device.network.set('down');
+  await device.do('updateItem', { ...seen(), title: 'Mine' });
+  await device.do('startItem', seen());
+  await owner.do('updateItem', { itemId, dueDate: '2027-03-12' });
+  await owner.do('completeItem', { itemId });
+  device.reconnect();
+  await device.settled();
+
+  expect(device.item(itemId)).toMatchObject({ title: 'Mine', dueDate: '2027-03-12', state: 'done' });
+  expect(overtaken).toHaveBeenCalled();
+});
+
+test('a refusal is parked with what depends on it, the rest go on, and Retry sends them all', async () => {
+  const { owner, member, device } = await memberWithDevice();
+  await owner.do('setRole', { userId: member.id, role: 'manager' });
+  await expect.poll(() => device.team.state.replica.get('member', member.id).role).toBe('manager');
+
+  device.network.set('down');
+  const goalId = await device.do('addGoal', { title: 'Launch' });
+  const itemId = await device.do('addItem', { title: 'Aligned', goalId });
+  await device.do('completeItem', { itemId });
+  await device.do('addItem', { title: 'Independent' });
+  await owner.do('setRole', { userId: member.id, role: 'member' });
+  device.reconnect();
+  await device.settled();
+  await device.restart();
+
+  expect(await titlesOnServer(owner)).toEqual(['Independent']);
+  expect(device.parked()).toMatchObject([
+    {
+      entry: { input: { title: 'Launch' }, refusal: { message: 'Only managers can create goals' } },
+      dependents: [{ name: 'addItem' }, { name: 'completeItem' }],
+    },
+  ]);
+
+  await owner.do('setRole', { userId: member.id, role: 'manager' });
+  await device.team.retry(device.parked()[0]);
+  await device.settled();
+  expect(await owner.item(itemId, 'goalId state')).toEqual({ goalId, state: 'done' });
+});
+
+test('an edit to a deleted item is parked until discarded, and one under a deleted goal lands unaligned', async () => {
+  const { owner, member, device } = await memberWithDevice();
+  const { id: goalId } = await owner.do('addGoal', { title: 'Launch' });
+  const { id: itemId } = await owner.do('addItem', { title: 'Doomed', assigneeId: member.id });
+  await expect.poll(device.titles).toEqual(['Doomed']);
+
+  device.network.set('down');
+  await device.do('updateItem', { itemId, notes: 'My words' });
+  const addedId = await device.do('addItem', { title: 'Orphan', goalId });
+  await owner.do('deleteItem', { itemId });
+  await owner.do('deleteGoal', { goalId });
+  device.reconnect();
+  await device.settled();
+
+  expect(device.items()).toMatchObject([{ id: addedId, goalId: null }]);
+  expect(device.parked()).toMatchObject([
+    { entry: { input: { notes: 'My words' }, refusal: { code: 'DELETED' } } },
+  ]);
+  await device.team.discard(device.parked()[0]);
+  await expect.poll(() => device.store.readOutbox()).toEqual([]);
+});
+
+test('an expired token is refreshed once for parallel requests, and queued edits all sync', async () => {
+  const { member, device } = await memberWithDevice();
+  device.network.set('down');
+  for (const title of ['One', 'Two', 'Three']) await device.do('addItem', { title });
+  server.setTime(Date.now() + 20 * 60_000);
+  onTestFinished(() => server.setTime(undefined));
+  device.network.requests = [];
+
+  device.reconnect();
+  const read = () => device.team.read('query ($teamId: ID!) { team(teamId: $teamId) { name } }');
+
+  expect(await Promise.all([read(), read()])).toEqual([{ team: { name: 'Ops' } }, { team: { name: 'Ops' } }]);
+  await device.settled();
+  expect((await titlesOnServer(member)).sort()).toEqual(['One', 'Three', 'Two']);
+  expect(device.network.requests.filter((request) => request.startsWith('/auth/refresh'))).toHaveLength(1);
+});
+
+test("an edit never goes out under another user's sign-in, and waits for its author", async () => {
+  const { owner, member, teamId, device } = await memberWithDevice();
+  device.network.set('down');
+  await device.do('addItem', { title: 'Mine' });
+  await device.signIn(owner);
+  await device.restart();
+  const ended = new Promise((resolve) => device.session.ended.subscribe(resolve));
+
+  device.reconnect();
+  await ended;
+  await device.stop({ eraseRows: true });
+  expect(await titlesOnServer(owner)).toEqual([]);
+
+  device.network.set('down');
+  await device.signIn();
+  await device.restart();
+  expect(await device.store.readTeam(teamId)).toEqual({ cursor: null, rows: [] });
+  device.reconnect();
+  await device.settled();
+  expect(await owner.list('items', '', 'title creatorId')).toEqual([{ title: 'Mine', creatorId: member.id }]);
+});
+
+test("a tab sends another tab's edit, once, and both show it", async () => {
+  const { member, device: first } = await memberWithDevice();
+  const second = await deviceOf(member, { storeName: first.storeName });
+  first.network.set('down');
+
+  const itemId = await first.do('addItem', { title: 'Plan' });
+  await expect.poll(() => titlesOnServer(member)).toEqual(['Plan']);
+  await second.do('completeItem', { itemId });
+  await expect.poll(() => first.item(itemId).state).toBe('done');
+  first.reconnect();
+
+  await Promise.all([first.settled(), second.settled()]);
+  expect(first.items()).toEqual(second.items());
+  expect(await member.item(itemId, 'version')).toEqual({ version: 2 });
+});
