@@ -50,7 +50,7 @@ function exportWebApp(directory) {
 }
 
 /** @param {string} directory */
-async function precompress(directory) {
+export async function precompress(directory) {
   const names = await readdir(directory, { recursive: true });
   const files = names.filter((name) => /\.(js|css|html)$/.test(name)).map((name) => join(directory, name));
 

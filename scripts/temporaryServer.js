@@ -5,25 +5,25 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
-
-const program = fileURLToPath(new URL('../apps/server/dist/main.js', import.meta.url));
+import { serverProgram } from './paths.js';
 
 /**
- * The built server, on a free port and an embedded database of its own. Its log holds the sign-in codes.
- * @param {string[]} options
+ * The built server on a free port, by default with an embedded database of its own. Its log holds the
+ * sign-in codes.
+ * @param {{ settings?: Record<string, string>, command?: string[] }} options `command` is what Node runs.
  */
-export async function startTemporaryServer(options = []) {
+export async function startTemporaryServer({ settings = {}, command = [serverProgram, 'serve'] } = {}) {
   const directory = await mkdtemp(join(tmpdir(), 'teamgoals-server-'));
   const logFile = join(directory, 'log');
   const log = openSync(logFile, 'w');
-  const server = spawn(process.execPath, [program, 'serve', ...options], {
+  const server = spawn(process.execPath, command, {
     env: {
       PATH: process.env.PATH,
       TZ: process.env.TZ,
       PORT: '0',
       DATA_DIR: directory,
-      RATE_LIMIT_PER_MINUTE: '100000',
+      RATE_LIMIT_PER_MINUTE: '100000000',
+      ...settings,
     },
     stdio: ['ignore', log, log],
   });
@@ -38,7 +38,7 @@ export async function startTemporaryServer(options = []) {
 
   while (server.exitCode === null && server.signalCode === null) {
     const url = (await readFile(logFile, 'utf8')).match(/running at (\S+)/)?.[1];
-    if (url) return { url, logFile, stop };
+    if (url) return { url, logFile, pid: server.pid, stop };
 
     await pause(100);
   }
