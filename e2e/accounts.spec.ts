@@ -84,6 +84,16 @@ test('a password reset signs the other device out, which keeps its unsent edit',
   await expect(fresh.row('Written in the tunnel')).toBeVisible();
 });
 
+test('a browser that has lost its cookie starts at sign-in', async ({ device, server }) => {
+  const { member } = await teamOfTwo(server);
+  const max = await (await device()).enter(member);
+
+  await max.page.context().clearCookies();
+  await max.page.reload();
+
+  await expect(max.page.getByText('Your session has ended')).toBeVisible();
+});
+
 test('signing out erases what the device had of the team', async ({ device, server }) => {
   const { owner } = await teamOfTwo(server);
   await owner.do('addItem', { title: 'A secret', todayFlag: true });

@@ -78,6 +78,7 @@ export class AccountStore {
     this.hasSignedOut = false;
     connection.session.ended.subscribe(() => this.forgetUser({ hasExpired: true }));
     this.set({ status: 'signedIn', connection });
+    if (connection.session.hasEnded) await this.forgetUser({ hasExpired: true });
   }
 
   /** Offline, a browser keeps its cookie, so the next start tries again. */

@@ -32,6 +32,8 @@ export const authFor = (serverUrl: string): Auth => new Auth(serverUrl, tokenVau
 export async function openConnection(account: Account, accessToken?: string): Promise<Connection> {
   const name = `teamgoals-${derivedId(account.serverUrl, account.userId)}`;
   const session = new Session(authFor(account.serverUrl), account.userId, accessToken);
+  // Asked for while storage opens. Whoever needs the token hears of a failure.
+  session.accessToken().catch(() => {});
   const client = new SyncClient({ session, store: await openDeviceStore(name), newId });
 
   const queries = createQueryClient();

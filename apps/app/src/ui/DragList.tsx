@@ -1,36 +1,33 @@
-import { useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { DragHandle } from './DragHandle';
-import { type DragListProps, useReorder } from './useReorder';
+import { listTuning } from './ElementList';
+import { type DragListProps, type Mover, useReorder } from './useReorder';
 
 // Until a handle is pressed, the list's pan must lose to scrolling and to the rows' swipes.
 const IDLE_ACTIVATION_DISTANCE = 20;
 
 export function DragList<Entry>(props: DragListProps<Entry>) {
   const { data, keyOf, labelOf, renderItem, onMove, header, footer, empty, ...listProps } = props;
-  const { entries, firstIndex, move } = useReorder(props);
+  const { entries, mover } = useReorder(props);
   const [isDragging, setDragging] = useState(false);
   const [refusedDrops, setRefusedDrops] = useState(0);
 
-  function renderEntry({ item, getIndex, drag, isActive }: RenderItemParams<Entry>) {
-    const index = getIndex() ?? 0;
-    const label = labelOf(item);
-    const handle = label !== undefined && (
-      <DragHandle label={label} onPressIn={drag} onStep={(step) => move(keyOf(item), index + step)} />
-    );
-
-    return <View style={isActive && styles.lifted}>{renderItem({ item, index, handle })}</View>;
-  }
+  const renderEntry = ({ item, getIndex, drag, isActive }: RenderItemParams<Entry>) => (
+    <Cell entryKey={keyOf(item)} label={labelOf(item)} mover={mover} drag={drag} isActive={isActive}>
+      {(handle) => renderItem({ item, index: getIndex() ?? 0, handle })}
+    </Cell>
+  );
 
   function drop({ from, to }: { from: number; to: number }) {
     const entry = entries[from];
     setDragging(false);
-    if (entry !== undefined) move(keyOf(entry), to);
+    if (entry !== undefined) mover.current.move(keyOf(entry), () => to);
 
     // The library leaves displaced cells where they are until their layout changes,
     // which a drop above the first header does not cause.
-    if (to < firstIndex) setRefusedDrops(refusedDrops + 1);
+    if (to < mover.current.firstIndex) setRefusedDrops(refusedDrops + 1);
   }
 
   return (
@@ -45,13 +42,36 @@ export function DragList<Entry>(props: DragListProps<Entry>) {
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
-      initialNumToRender={20}
-      keyboardShouldPersistTaps="handled"
+      {...listTuning}
       containerStyle={styles.fill}
       style={styles.fill}
       {...listProps}
     />
   );
+}
+
+type CellProps = Pick<RenderItemParams<unknown>, 'drag' | 'isActive'> & {
+  entryKey: string;
+  label: string | undefined;
+  mover: Mover;
+  children: (handle: ReactNode) => ReactNode;
+};
+
+function Cell({ entryKey, label, mover, drag, isActive, children }: CellProps) {
+  // A new element would render its row again on every edit to any other.
+  const handle = useMemo(
+    () =>
+      label !== undefined && (
+        <DragHandle
+          label={label}
+          onPressIn={drag}
+          onStep={(step) => mover.current.move(entryKey, (from) => from + step)}
+        />
+      ),
+    [entryKey, label, mover, drag],
+  );
+
+  return <View style={isActive && styles.lifted}>{children(handle)}</View>;
 }
 
 const styles = StyleSheet.create({

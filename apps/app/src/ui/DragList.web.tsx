@@ -1,69 +1,81 @@
-import { type PointerEvent, type ReactNode, useEffect, useRef } from 'react';
+import { type PointerEvent, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { DragHandle } from './DragHandle';
+import { listTuning } from './ElementList';
 import { startPointerDrag } from './pointerDrag';
 import { useTheme } from './theme';
-import { type DragListProps, useReorder } from './useReorder';
+import { type DragListProps, type Mover, useReorder } from './useReorder';
 
 export function DragList<Entry>(props: DragListProps<Entry>) {
   const { data, keyOf, labelOf, renderItem, onMove, header, footer, empty, ...listProps } = props;
   const { colors } = useTheme();
   const list = useRef<FlatList<Entry>>(null);
   const cancelDrag = useRef<() => void>(undefined);
-
-  // The data may change under a drag, so the drop reads the newest.
-  const reorder = useReorder(props);
-  const newest = useRef(reorder);
-  useEffect(() => {
-    newest.current = reorder;
-  });
+  const { entries, mover } = useReorder(props);
 
   useEffect(() => () => cancelDrag.current?.(), []);
 
-  function startDrag(event: PointerEvent, key: string) {
-    if (!event.isPrimary || event.button !== 0) return;
+  const startDrag = useCallback(
+    (event: PointerEvent, key: string) => {
+      if (!event.isPrimary || event.button !== 0) return;
 
-    // The row must not take this for a swipe.
-    event.stopPropagation();
-    cancelDrag.current?.();
-    cancelDrag.current = startPointerDrag({
-      press: event.nativeEvent,
-      scroller: list.current?.getScrollableNode(),
-      firstIndex: reorder.firstIndex,
-      shadowColor: colors.shadow,
-      onDrop: (index) => newest.current.move(key, index),
-    });
-  }
+      // The row must not take this for a swipe.
+      event.stopPropagation();
+      cancelDrag.current?.();
+      cancelDrag.current = startPointerDrag({
+        press: event.nativeEvent,
+        scroller: list.current?.getScrollableNode(),
+        firstIndex: mover.current.firstIndex,
+        shadowColor: colors.shadow,
+        onDrop: (index) => mover.current.move(key, () => index),
+      });
+    },
+    [mover, colors.shadow],
+  );
 
-  function renderEntry({ item, index }: ListRenderItemInfo<Entry>) {
-    const label = labelOf(item);
-    const handle = label !== undefined && (
-      <div onPointerDown={(event) => startDrag(event, keyOf(item))}>
-        <DragHandle label={label} onStep={(step) => reorder.move(keyOf(item), index + step)} />
-      </div>
-    );
-
-    return <Cell index={index}>{renderItem({ item, index, handle })}</Cell>;
-  }
+  const renderEntry = ({ item, index }: ListRenderItemInfo<Entry>) => (
+    <Cell entryKey={keyOf(item)} label={labelOf(item)} index={index} mover={mover} onDragStart={startDrag}>
+      {(handle) => renderItem({ item, index, handle })}
+    </Cell>
+  );
 
   return (
     <FlatList
       ref={list}
-      data={reorder.entries}
+      data={entries}
       keyExtractor={keyOf}
       renderItem={renderEntry}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
-      initialNumToRender={25}
-      keyboardShouldPersistTaps="handled"
+      {...listTuning}
       {...listProps}
     />
   );
 }
 
-function Cell({ index, children }: { index: number; children: ReactNode }) {
+type CellProps = {
+  entryKey: string;
+  label: string | undefined;
+  index: number;
+  mover: Mover;
+  onDragStart: (event: PointerEvent, key: string) => void;
+  children: (handle: ReactNode) => ReactNode;
+};
+
+function Cell({ entryKey, label, index, mover, onDragStart, children }: CellProps) {
   const cell = useRef<HTMLDivElement>(null);
+
+  // A new element would render its row again on every edit to any other.
+  const handle = useMemo(
+    () =>
+      label !== undefined && (
+        <div onPointerDown={(event) => onDragStart(event, entryKey)}>
+          <DragHandle label={label} onStep={(step) => mover.current.move(entryKey, (from) => from + step)} />
+        </div>
+      ),
+    [entryKey, label, mover, onDragStart],
+  );
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: a row moved with the keyboard stays in view.
   useEffect(() => {
@@ -73,7 +85,7 @@ function Cell({ index, children }: { index: number; children: ReactNode }) {
 
   return (
     <div ref={cell} data-drag-index={index}>
-      {children}
+      {children(handle)}
     </div>
   );
 }

@@ -10,6 +10,14 @@ type ElementListProps = {
   onEndReached?: () => void;
 };
 
+/** One screen of rows at first, and then two more in each direction. */
+export const listTuning = {
+  initialNumToRender: 20,
+  maxToRenderPerBatch: 6,
+  windowSize: 5,
+  keyboardShouldPersistTaps: 'handled',
+} as const;
+
 /** A scrolling list of mixed rows, of which only those near the screen are mounted. */
 export function ElementList({ header, elements, footer, onEndReached }: ElementListProps) {
   return (
@@ -20,9 +28,7 @@ export function ElementList({ header, elements, footer, onEndReached }: ElementL
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
-      initialNumToRender={24}
-      windowSize={7}
-      keyboardShouldPersistTaps="handled"
+      {...listTuning}
       contentContainerStyle={page.content}
     />
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import type { FlatListProps } from 'react-native';
 
 export type DragListProps<Entry> = Pick<
@@ -34,8 +34,9 @@ export function useReorder<Entry>({ data, keyOf, labelOf, onMove }: DragListProp
   // Nothing goes above the header that opens the list.
   const firstIndex = data[0] !== undefined && labelOf(data[0]) === undefined ? 1 : 0;
 
-  function move(key: string, wantedIndex: number) {
+  function move(key: string, destination: (from: number) => number) {
     const from = data.findIndex((entry) => keyOf(entry) === key);
+    const wantedIndex = destination(from);
     const to = Math.min(data.length - 1, Math.max(firstIndex, wantedIndex));
     if (from < 0 || from === to) return setHeld(undefined);
 
@@ -45,5 +46,13 @@ export function useReorder<Entry>({ data, keyOf, labelOf, onMove }: DragListProp
     onMove(from, to);
   }
 
-  return { entries, firstIndex, move };
+  // The data may change under a drag, so a move reads the newest. Being one object also spares the rows a render.
+  const mover = useRef({ firstIndex, move });
+  useEffect(() => {
+    mover.current = { firstIndex, move };
+  });
+
+  return { entries, mover };
 }
+
+export type Mover = ReturnType<typeof useReorder>['mover'];

@@ -6,9 +6,9 @@ import { hasCode } from './failures';
 /** One user's access token. Only the server's word ends a session, never a network error. */
 export class Session {
   readonly ended = new Observable();
+  hasEnded = false;
   private token: Promise<string> | undefined;
   private current: string | undefined;
-  private hasEnded = false;
 
   constructor(
     private readonly auth: Auth,

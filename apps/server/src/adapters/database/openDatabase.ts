@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../../settings';
 import { openEmbeddedPostgres } from './embedded/openEmbeddedPostgres';
+import { instantOf } from './instantOf';
 import { withNamedStatements } from './namedStatements';
 import type { Db, Tables } from './tables';
 
@@ -12,13 +13,12 @@ export interface Database {
   close(): Promise<void>;
 }
 
-const { builtins, getTypeParser } = pg.types;
-const parseTimestamp: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
+const { builtins } = pg.types;
 
 // By default pg reads a date as local midnight and a bigint as text.
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.DATE, (text) => text);
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, instantOf);
 types.setTypeParser(builtins.INT8, Number);
 
 export async function openDatabase(settings: Settings, log: Logger): Promise<Database> {
@@ -36,6 +36,7 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Dat
   const pool = new pg.Pool({
     ...(embedded?.poolConfig ?? { connectionString: settings.DATABASE_URL, connectionTimeoutMillis: 10_000 }),
     types,
+    onConnect: (client) => client.query("set timezone = 'UTC'; set datestyle = 'ISO'"),
   });
   pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));
   // The query in flight reports a lost connection; without a listener it would also end the process.

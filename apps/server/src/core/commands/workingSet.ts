@@ -9,6 +9,7 @@ import {
   type Rows,
 } from '@teamgoals/domain';
 import { type RawBuilder, sql } from 'kysely';
+import { instantOf } from '../../adapters/database/instantOf';
 import type { Db, Tables } from '../../adapters/database/tables';
 import { shapeOf } from '../fieldShape';
 
@@ -126,18 +127,17 @@ export class WorkingSet implements Rows {
       entity,
       id: row.id,
       version: row.version,
-      row: source === 'tombstone' ? null : inUtc(source, row),
+      row: source === 'tombstone' ? null : withInstants(source, row),
     });
   }
 }
 
-/** In JSON, Postgres writes times with the session's offset and without trailing zeros. */
-function inUtc(entity: EntityName, row: Row): Row {
+function withInstants(entity: EntityName, row: Row): Row {
   const fields: Record<string, unknown> = row;
 
   for (const field of instantFields.get(entity) ?? []) {
     const value = fields[field];
-    if (typeof value === 'string') fields[field] = new Date(value).toISOString();
+    if (typeof value === 'string') fields[field] = instantOf(value);
   }
 
   return row;
