@@ -126,6 +126,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on items ("teamId", "sortKey", id);
     create index on items ("teamId", "assigneeId", "sortKey", id);
     create index on items ("teamId", "goalId", "sortKey", id);
+    create index on items ("teamId", "completedAt", id) where state = 'done';
     create index on items ("teamId", "assigneeId", "completedAt", id) where state = 'done';
     create index on items ("teamId", "goalId", "completedAt", id) where state = 'done';
 

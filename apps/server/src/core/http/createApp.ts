@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import { accountRoutes } from '../../features/accounts/routes';
 import { type DemoAccount, demoRoutes } from '../../features/demo/routes';
@@ -39,7 +39,7 @@ export async function createApp(
   });
 
   // A team may run this over plain http on its own network, where forcing https would break the page.
-  await app.register(helmet, {
+  const setSecurityHeaders = helmet({
     strictTransportSecurity: !!settings.PUBLIC_URL?.startsWith('https:') && { includeSubDomains: false },
     contentSecurityPolicy: {
       directives: {
@@ -49,6 +49,9 @@ export async function createApp(
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   if (settings.APP_ORIGIN) {
     await app.register(import('@fastify/cors'), {
       origin: settings.APP_ORIGIN,
