@@ -124,7 +124,7 @@ test('a report lists what was done and is overdue under each goal, and alerts ev
   const max = await (await device({ other: true })).enter(member, 'inbox');
 
   await olga.go('Reports');
-  await olga.press('Report on the week so far');
+  await olga.press('Report now');
 
   await expect(max.byRole('button', /^Report for/)).toBeVisible(LIVE);
   await max.press(/^Report for/);

@@ -75,3 +75,20 @@ test('a device whose sockets are blocked still catches up', async ({ device, ser
 
   await expect(max.checkbox('Plan')).toBeChecked(LIVE);
 });
+
+test('notes being typed when the item is deleted are offered back', async ({ device, server }) => {
+  const { owner, member } = await teamOfTwo(server);
+  const { id: itemId } = await owner.do('addItem', { title: 'Plan', assigneeId: member.id });
+  const max = await (await device({ permissions: ['clipboard-read', 'clipboard-write'] })).enter(
+    member,
+    'list',
+  );
+  await max.openItem('Plan');
+  await max.fill({ Notes: 'Half a thought' });
+
+  await owner.do('deleteItem', { itemId });
+
+  await expect(max.text('That item was removed')).toBeVisible();
+  await max.press('Copy text');
+  await expect.poll(() => max.page.evaluate(() => navigator.clipboard.readText())).toBe('Half a thought');
+});

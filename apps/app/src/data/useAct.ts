@@ -1,9 +1,11 @@
 import type { CommandInput, CommandName } from '@teamgoals/domain';
 import { isFinal } from '@teamgoals/sync';
 import { useCallback } from 'react';
+import { offerText } from '@/ui/offerText';
 import { showToast } from '@/ui/Toast';
 import { messageOf } from './messageOf';
 import { useTeam } from './team';
+import { typedTextOf } from './typedText';
 
 export type Act = <Name extends CommandName>(name: Name, input: CommandInput<Name>) => Promise<boolean>;
 
@@ -17,8 +19,13 @@ export function useAct(): Act {
         await sync.dispatch(name, input);
         return true;
       } catch (error) {
-        const action = isFinal(error) ? undefined : { label: 'Try again', onPress: () => act(name, input) };
-        showToast({ text: messageOf(error), action });
+        if (isFinal(error)) offerText(error.message, typedTextOf(input));
+        else
+          showToast({
+            text: messageOf(error),
+            action: { label: 'Try again', onPress: () => act(name, input) },
+          });
+
         return false;
       }
     },

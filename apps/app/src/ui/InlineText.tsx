@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import { AppState, View } from 'react-native';
 import { FieldError } from './FieldError';
 import { Input, type InputProps } from './Input';
+import { offerText } from './offerText';
 import { makeStyles, radius, type TextTone, typeScale, useTheme } from './theme';
 
 type InlineTextProps = Pick<InputProps, 'placeholder' | 'autoFocus' | 'readOnly' | 'ref' | 'testID'> & {
@@ -86,9 +87,9 @@ export function InlineText(props: InlineTextProps) {
 
     return () => {
       subscription.remove();
-      saveOnLeaving();
+      if (!saveOnLeaving()) offerText(`${label} not saved`, unsaved.current?.text.trim() ?? '');
     };
-  }, []);
+  }, [label]);
 
   useEffect(() => {
     if (!saved) return;

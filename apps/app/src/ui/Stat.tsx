@@ -16,4 +16,4 @@ export function Stat({ value, label, tone }: { value: string | number; label: st
   );
 }
 
-const styles = StyleSheet.create({ stat: { flexGrow: 1, minWidth: 64 } });
+const styles = StyleSheet.create({ stat: { flexGrow: 1, minWidth: 48, paddingRight: 6 } });

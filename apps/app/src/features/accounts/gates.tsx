@@ -1,10 +1,10 @@
-import { Redirect, Slot, Stack, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, Slot, useUnstableGlobalHref } from 'expo-router';
 import { useEffect } from 'react';
 import { ConnectionProvider, useAccountState, useAccountStore } from '@/data/account';
 import { createRefresher } from '@/data/refreshing';
 import { ErrorState } from '@/ui/ErrorState';
 import { Screen } from '@/ui/Screen';
-import { useTheme } from '@/ui/theme';
+import { PlainStack } from '../shell/PlainStack';
 
 // The address that was asked for before signing in, to go on to afterwards.
 const wanted = { href: '/' };
@@ -45,12 +45,11 @@ function ToSignIn() {
 
 export function SignedOutLayout() {
   const state = useAccountState();
-  const { ground } = useTheme();
 
   if (state.status === 'signedIn') return <Redirect href={wanted.href} />;
   if (state.status !== 'signedOut') return <Unopened />;
 
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />;
+  return <PlainStack />;
 }
 
 function Unopened() {

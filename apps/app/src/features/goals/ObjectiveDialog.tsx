@@ -72,7 +72,7 @@ export function ObjectiveDialog({ goal, objective, onClose }: ObjectiveDialogPro
             control={form.control}
             name="unit"
             label="Unit"
-            placeholder="Optional"
+            placeholder="%, h, €"
             autoCapitalize="none"
             onSubmit={form.submit}
           />

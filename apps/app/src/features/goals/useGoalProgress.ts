@@ -1,5 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { byPosition, type Goal, goalProgress } from '@teamgoals/domain';
+import type { TeamSync } from '@teamgoals/sync';
 import { teamKey } from '@/data/refreshing';
 import { useRows, useTeam } from '@/data/team';
 import { PAGE_INFO, type Page } from '@/data/usePages';
@@ -10,21 +11,12 @@ const TOTALS = `query ($teamId: ID!, $after: String) {
   page: goals(teamId: $teamId, first: 200, after: $after) { nodes { id itemCount doneCount myItemCount myDoneCount } ${PAGE_INFO} }
 }`;
 
-const noItems = { itemCount: 0, doneCount: 0 };
-
-/** Objectives are all on the device. Items are not, so their totals come from the server. */
-export function useGoalProgress(goal: Goal) {
-  const { sync } = useTeam();
-  const objectives = useRows('objective')
-    .filter((objective) => objective.goalId === goal.id)
-    .sort(byPosition);
-
-  const { data: totals } = useQuery({
+export const goalTotalsQuery = (sync: TeamSync) =>
+  queryOptions({
     queryKey: teamKey(sync, 'goalTotals'),
     meta: { dependsOn: ['item', 'goal'] },
     // One answer serves every goal on the screen, and changes refresh it.
     staleTime: 5000,
-    select: (byGoal) => byGoal[goal.id],
     async queryFn() {
       const byGoal: Record<string, GoalTotals> = {};
       let page: Page<GoalTotals & { id: string }> | undefined;
@@ -39,6 +31,17 @@ export function useGoalProgress(goal: Goal) {
       return byGoal;
     },
   });
+
+const noItems = { itemCount: 0, doneCount: 0 };
+
+/** Objectives are all on the device. Items are not, so their totals come from the server. */
+export function useGoalProgress(goal: Goal) {
+  const { sync } = useTeam();
+  const objectives = useRows('objective')
+    .filter((objective) => objective.goalId === goal.id)
+    .sort(byPosition);
+
+  const { data: totals } = useQuery({ ...goalTotalsQuery(sync), select: (byGoal) => byGoal[goal.id] });
 
   return { objectives, totals, progress: goalProgress(goal, objectives, totals ?? noItems) };
 }

@@ -124,7 +124,7 @@ function Details({
   }
 
   return due || goalLabel || remarks ? (
-    <Row>
+    <Row wrap={isWaiting} style={{ rowGap: 0 }}>
       {due}
       {goalLabel}
       {remarks}

@@ -92,7 +92,7 @@ function ReportNowButton() {
 
   return (
     <Button
-      label="Report on the week so far"
+      label="Report now"
       busy={isPending}
       onPress={() => mutate(undefined, { onSuccess: ({ id }) => open('reports', id) })}
     />

@@ -16,7 +16,7 @@ test('a manager asks for a report, and everyone is alerted', async () => {
   await signIn(owner);
 
   await press('Reports');
-  await press('Report on the week so far');
+  await press('Report now');
 
   expect(await screen.findByTestId('done Write the copy')).toBeOnTheScreen();
   expect(screen.getByTestId('overdue Book the hall')).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useConnection } from '@/data/account';
 import { createRefresher, teamKey } from '@/data/refreshing';
 import { useTeam } from '@/data/team';
+import { goalTotalsQuery } from '../goals/useGoalProgress';
 import { useLatestReport } from '../reports/useReport';
 import { useForgetLostTeams } from '../teams/useTeams';
 
@@ -18,6 +19,9 @@ export function Upkeep() {
     if (refreshedOn.current !== today) refresh(['day']);
     refreshedOn.current = today;
   }, [today, refresh]);
+
+  // A goal without objectives has no progress without these, so they are fetched before going offline.
+  useEffect(() => void queries.prefetchQuery(goalTotalsQuery(sync)), [queries, sync]);
 
   useLatestReport();
   useForgetLostTeams();

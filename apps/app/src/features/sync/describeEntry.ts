@@ -1,5 +1,6 @@
 import type { CommandName } from '@teamgoals/domain';
 import type { OutboxEntry, TeamSync } from '@teamgoals/sync';
+import { typedTextOf } from '@/data/typedText';
 
 const labels: Record<CommandName, string> = {
   addItem: 'Add an item',
@@ -23,8 +24,6 @@ const labels: Record<CommandName, string> = {
   readAlerts: 'Mark alerts as read',
 };
 
-const typedFields = ['title', 'text', 'value', 'notes', 'note', 'description'];
-
 /** What a queued command was to do, and the text that its author typed for it. */
 export function describeEntry(
   { name, input }: OutboxEntry,
@@ -36,6 +35,6 @@ export function describeEntry(
 
   return {
     label: [labels[name] ?? 'A change', subject?.title].filter(Boolean).join(' · '),
-    text: typedFields.flatMap((field) => input[field] ?? []).join('\n'),
+    text: typedTextOf(input),
   };
 }

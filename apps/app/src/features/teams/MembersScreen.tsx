@@ -1,5 +1,6 @@
 import { isOwner } from '@teamgoals/domain';
 import { View } from 'react-native';
+import { useIsOnline } from '@/data/account';
 import { useIsWaiting, useTeam } from '@/data/team';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
@@ -72,6 +73,7 @@ function MemberRow({ member, counts, ...place }: MemberRowProps) {
   const { me } = useTeam();
   const { open } = useNavigate();
   const isWide = useIsWide();
+  const isOnline = useIsOnline();
 
   return (
     <ListRow
@@ -93,8 +95,10 @@ function MemberRow({ member, counts, ...place }: MemberRowProps) {
             <Text tone={counts.overdueCount > 0 ? 'bad' : undefined}>{`${counts.overdueCount} overdue`}</Text>
             {` · ${counts.doneThisWeekCount} done this week`}
           </>
+        ) : isOnline ? (
+          'Counting…'
         ) : (
-          ' '
+          'No counts offline'
         )}
       </Text>
     </ListRow>
