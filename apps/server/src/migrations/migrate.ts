@@ -1,13 +1,40 @@
-import { Migrator } from 'kysely';
+import { CompiledQuery, Migrator, sql } from 'kysely';
+import PgBoss from 'pg-boss';
 import type { Db } from '../adapters/database/tables';
+import { queues } from '../core/jobs/queues';
 import * as accounts from './001-accounts';
 import * as teams from './002-teams';
 
 const migrations = { '001-accounts': accounts, '002-teams': teams };
 
-export async function migrate(db: Db): Promise<void> {
+const LOCK = sql`hashtext('teamgoals migration')`;
+
+/** One process at a time: pg-boss's own lock lets two that start together both create its schema. */
+export function migrate(pool: Db): Promise<void> {
+  return pool.connection().execute(async (db) => {
+    await sql`select pg_advisory_lock(${LOCK})`.execute(db);
+
+    try {
+      await migrateTables(db);
+      await migrateQueues(db);
+    } finally {
+      await sql`select pg_advisory_unlock(${LOCK})`.execute(db);
+    }
+  });
+}
+
+async function migrateTables(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
 
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
+}
+
+async function migrateQueues(db: Db): Promise<void> {
+  const executeSql = (text: string, values?: unknown[]) => db.executeQuery(CompiledQuery.raw(text, values));
+  const boss = new PgBoss({ db: { executeSql }, supervise: false, schedule: false });
+
+  await boss.start();
+  for (const queue of Object.values(queues)) await boss.createQueue(queue);
+  await boss.stop({ graceful: false });
 }

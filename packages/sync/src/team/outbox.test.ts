@@ -49,6 +49,18 @@ test('the device refuses at once what it can tell, and leaves a row that it lack
   await expect.poll(device.parked).toMatchObject([{ entry: { refusal: { code: 'NOT_FOUND' } } }]);
 });
 
+test('a command for a team that the device has never opened is queued', async () => {
+  const { member, device } = await memberWithDevice();
+  await device.stop({ eraseRows: true });
+  device.network.set('down');
+  await device.start();
+
+  await device.do('addItem', { title: 'Plan' });
+  device.reconnect();
+
+  await expect.poll(() => titlesOnServer(member)).toEqual(['Plan']);
+});
+
 test('a command that the device cannot store is refused, and does not show', async () => {
   const { device } = await memberWithDevice();
   vi.spyOn(device.store, 'append').mockRejectedValueOnce(new DOMException('Full', 'QuotaExceededError'));

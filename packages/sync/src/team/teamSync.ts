@@ -33,6 +33,8 @@ const FEED_GRACE_MILLISECONDS = 200;
 // On a good connection a command is confirmed well within this, and never shows as waiting.
 const DELAY_MILLISECONDS = 1000;
 
+const refusalsForLackOfRows = new Set(['NOT_FOUND', 'NOT_A_MEMBER']);
+
 /** One team on this device: commands go in, and rows come out. */
 export class TeamSync {
   readonly state: TeamState;
@@ -94,7 +96,7 @@ export class TeamSync {
 
       // A row that the device lacks is unknown, not absent: the server decides.
       const outcome = this.state.replica.tryOut(entry);
-      if (outcome instanceof Refusal && outcome.code !== 'NOT_FOUND') throw outcome;
+      if (outcome instanceof Refusal && !refusalsForLackOfRows.has(outcome.code)) throw outcome;
 
       await store.append(entry).catch(() => {
         throw new Refusal(

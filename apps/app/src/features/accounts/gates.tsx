@@ -1,4 +1,4 @@
-import { Redirect, Slot, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect } from 'react';
 import { ConnectionProvider, useAccountState, useAccountStore } from '@/data/account';
 import { createRefresher } from '@/data/refreshing';
@@ -27,7 +27,7 @@ export function SignedInLayout() {
 
   return (
     <ConnectionProvider connection={connection}>
-      <Slot />
+      <PlainStack />
     </ConnectionProvider>
   );
 }

@@ -29,6 +29,8 @@ export function TeamPickerScreen() {
   function enter(teamId: string) {
     setDialog(undefined);
     client.rejoin(teamId);
+    // The team that was open before is still under this screen.
+    if (router.canDismiss()) router.dismissAll();
     router.replace(pathTo(teamId, 'today'));
   }
 

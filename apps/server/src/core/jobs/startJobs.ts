@@ -1,10 +1,11 @@
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import { forgetExpired } from '../../features/accounts/housekeeping';
-import { queueDueReports, REPORT_QUEUE, runReportJob } from '../../features/reports/jobs';
+import { queueDueReports, runReportJob } from '../../features/reports/jobs';
 import { DAY, HOUR, later } from '../clock';
 import { pruneLog } from '../feed/changeLog';
 import type { Services } from '../services';
+import { queues } from './queues';
 import { repeat } from './repeat';
 
 export interface Jobs {
@@ -22,12 +23,13 @@ export async function startJobs(services: Services, pool: pg.Pool): Promise<Jobs
 
   const boss = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
+    migrate: false,
     schedule: false,
   });
   boss.on('error', (error) => log.warn({ err: error }, 'The job queue failed; it will try again'));
   await boss.start();
 
-  const wakeReports = await work(boss, REPORT_QUEUE, services, runReportJob);
+  const wakeReports = await work(boss, queues.report, services, runReportJob);
 
   async function tick() {
     await queueDueReports(services, boss);
@@ -57,8 +59,6 @@ async function work(
   services: Services,
   run: (services: Services, data: unknown) => Promise<void>,
 ): Promise<() => void> {
-  await boss.createQueue(queue);
-
   const workerId: string = await boss.work(queue, { batchSize: JOBS_PER_FETCH }, async (jobs) => {
     for (const job of jobs) {
       // Throwing would fail the whole batch.

@@ -1,10 +1,9 @@
 import { derivedId } from '@teamgoals/domain';
 import type PgBoss from 'pg-boss';
 import { HOUR } from '../../core/clock';
+import { queues } from '../../core/jobs/queues';
 import type { Services } from '../../core/services';
 import { generateDueReports } from './generate';
-
-export const REPORT_QUEUE = 'weekly-report';
 
 interface ReportJob {
   teamId: string;
@@ -25,7 +24,7 @@ export async function queueDueReports({ db, clock }: Services, boss: PgBoss): Pr
     await boss.insert(
       due.map((data) => ({
         id: derivedId('report job', data.teamId, data.cutoff),
-        name: REPORT_QUEUE,
+        name: queues.report,
         data,
         ...hourlyUntilItSucceeds,
       })),
