@@ -55,5 +55,5 @@ const useStyles = makeStyles(({ target }) => ({
     paddingHorizontal: 8,
     borderRadius: radius.control,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 }));

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 
 /** For text in a row: `shrink` gives way to its neighbours, and `fill` also pushes them to the end. */
 export const flex = StyleSheet.create({
-  shrink: { flexShrink: 1 },
-  fill: { flex: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
+  fill: { flex: 1, minWidth: 0 },
   fixed: { flexShrink: 0 },
 });

@@ -110,9 +110,6 @@ function Body({ item }: { item: Item }) {
             onPress={() => act('updateItem', { ...seen(item), todayFlag: !item.todayFlag })}
           />
         )}
-        {item.state !== 'open' && (
-          <Pill label={isOpen(item) ? 'In progress' : 'Done'} tone={isOpen(item) ? 'accent' : 'good'} />
-        )}
         {isWaiting && <Pill label="Waiting to sync" />}
       </Row>
 

@@ -10,6 +10,12 @@ import { GoalDot } from '../goals/goalColor';
 import { PersonProperty } from '../teams/PersonProperty';
 import { seen } from './useCompletion';
 
+const states = {
+  open: { value: 'Open', tone: 'text' },
+  in_progress: { value: 'In progress', tone: 'accent' },
+  done: { value: 'Done', tone: 'good' },
+} as const;
+
 export function ItemProperties({ item, canChange }: { item: Item; canChange: boolean }) {
   const { today } = useTeam();
   const act = useAct();
@@ -23,6 +29,7 @@ export function ItemProperties({ item, canChange }: { item: Item; canChange: boo
 
   return (
     <View>
+      <Property label="State" {...states[item.state]} />
       <PersonProperty
         label="Assignee"
         userId={item.assigneeId}

@@ -39,8 +39,11 @@ export async function createApp(
   });
 
   // A team may run this over plain http on its own network, where forcing https would break the page.
+  const isHttps = !!settings.PUBLIC_URL?.startsWith('https:');
   const setSecurityHeaders = helmet({
-    strictTransportSecurity: !!settings.PUBLIC_URL?.startsWith('https:') && { includeSubDomains: false },
+    crossOriginOpenerPolicy: isHttps,
+    originAgentCluster: isHttps,
+    strictTransportSecurity: isHttps && { includeSubDomains: false },
     contentSecurityPolicy: {
       directives: {
         upgradeInsecureRequests: null,
