@@ -9,11 +9,13 @@ const withServer = {
   hookTimeout: 120_000,
 };
 
-// Only one process can open the embedded database, so tests of several run on PostgreSQL alone.
-const needPostgres = process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts'];
+// Tests of several processes need PostgreSQL, and those of the embedded engine have no use for it.
+const forOtherDatabase = [process.env.TEST_DATABASE_URL ? '**/embedded/**' : '**/*.postgres.test.ts'];
 
 export default defineConfig({
   test: {
+    // By default one core is left idle, which on two cores is half of them.
+    maxWorkers: '100%',
     projects: [
       { test: { name: 'domain', include: ['packages/domain/src/**/*.test.ts'] } },
       { resolve, test: { name: 'sync', include: ['packages/sync/src/**/*.test.ts'], ...withServer } },
@@ -22,7 +24,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/src/**/*.test.ts'],
-          exclude: needPostgres,
+          exclude: forOtherDatabase,
           ...withServer,
         },
       },

@@ -40,5 +40,6 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/src/testing/startServer.mjs',
   globalTeardown: '<rootDir>/src/testing/stopServer.mjs',
+  maxWorkers: 2,
   testTimeout: 180_000,
 };
